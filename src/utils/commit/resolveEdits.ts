@@ -1,0 +1,55 @@
+import type { Parsed } from '@/types/fields'
+import { DEFAULT_SETTINGS, SCHEMAS, type Stored } from '@/types/records'
+import type { Edit, Entry, Tables } from '@/types/tables'
+import { findEntry, isStub } from '@/utils/tables'
+import { parseWith } from '@/utils/validate'
+
+export type Resolved = {
+  entries: Entry[]
+  /** The edits that take these back, field by field. */
+  inverse: Edit[]
+}
+
+function mergeByRecord(edits: readonly Edit[]): Iterable<Edit> {
+  const merged = new Map<string, Edit>()
+  for (const edit of edits) {
+    const key = `${edit.collection}/${edit.id}`
+    merged.set(key, { ...edit, fields: { ...merged.get(key)?.fields, ...edit.fields } } as Edit)
+  }
+  return merged.values()
+}
+
+/** The old value of each field that differs. */
+function replacedFields(before: Stored, after: Record<string, unknown>): [string, unknown][] {
+  return Object.entries(before).filter(
+    ([field, value]) =>
+      field !== 'updatedAt' &&
+      value !== after[field] &&
+      JSON.stringify(value) !== JSON.stringify(after[field]),
+  )
+}
+
+/** Applies each edit to the current record, validates and stamps it, and drops what changes nothing. */
+export function resolveEdits(
+  tables: Tables,
+  edits: readonly Edit[],
+  now: number,
+): Parsed<Resolved> {
+  const resolved: Resolved = { entries: [], inverse: [] }
+  for (const { collection, id, fields } of mergeByRecord(edits)) {
+    const unsaved = collection === 'settings' ? DEFAULT_SETTINGS : null
+    const stored = findEntry(tables, collection, id)?.record ?? unsaved
+    const before = stored && !isStub(stored) ? stored : null
+    // A stamp never runs backwards, so a device with a slow clock can still edit.
+    const updatedAt = Math.max(now, (stored?.updatedAt ?? 0) + 1)
+    const draft = { createdAt: now, ...before, ...fields, id, updatedAt }
+    const parsed = parseWith<Stored>(SCHEMAS[collection], draft)
+    if (!parsed.ok) return parsed
+
+    const replaced = before ? replacedFields(before, parsed.value) : [['deleted', true] as const]
+    if (replaced.length === 0) continue
+    resolved.entries.push({ collection, record: parsed.value, pending: true })
+    resolved.inverse.push({ collection, id, fields: Object.fromEntries(replaced) })
+  }
+  return { ok: true, value: resolved }
+}

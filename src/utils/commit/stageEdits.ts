@@ -1,0 +1,65 @@
+import type { LoadShift, Refusal, Viewpoint } from '@/types/plan'
+import type { Edit, Tables } from '@/types/tables'
+import { putEntries } from '@/utils/tables'
+import { workloadOf } from '@/utils/workload'
+import { changedPlans, type PlanChange } from './changedPlans'
+import { guard, refuse } from './guards'
+import { keepResults } from './keepResults'
+import { resolveEdits, type Resolved } from './resolveEdits'
+
+/**
+ * - `edit`: the planner's ordinary change.
+ * - `carry`: a wrap-up. Work that leaves a sprint still counts there, even while it is Active.
+ * - `restore`: Undo or a backup. It puts back what was there, so no limit applies.
+ */
+export type Intent = 'edit' | 'carry' | 'restore'
+
+export type Staged = Resolved & {
+  ok: true
+  /** The tables as they would be. */
+  tables: Tables
+  /** Everyone whose load or capacity would change. */
+  shifts: LoadShift[]
+}
+
+function shiftsIn(change: PlanChange, viewpoint: Viewpoint): LoadShift[] {
+  const earlier = change.before ? workloadOf(change.before, viewpoint).people : []
+  const byMember = new Map(earlier.map((person) => [person.member.id, person]))
+  return workloadOf(change.after, viewpoint).people.flatMap((after) => {
+    const before = byMember.get(after.member.id) ?? null
+    const same = (before?.load ?? 0) === after.load && (before?.capacity ?? 0) === after.capacity
+    return same ? [] : { sprint: change.after.sprint, before, after }
+  })
+}
+
+/** Works out all that some edits would do, and saves nothing. Previews and saves both use it. */
+export function stageEdits(
+  before: Tables,
+  edits: readonly Edit[],
+  moment: Viewpoint & { now: number },
+  intent: Intent = 'edit',
+): Staged | Refusal {
+  const asked = resolveEdits(before, edits, moment.now)
+  if (!asked.ok) return refuse(asked.message)
+  const edited = putEntries(before, asked.value.entries)
+
+  let resultEdits: Edit[] = []
+  if (intent !== 'restore') {
+    const refusal = guard(before, edited, asked.value.entries, moment.isPro)
+    if (refusal) return refusal
+    const changes = changedPlans(before, edited, asked.value.entries)
+    resultEdits = keepResults(changes, edited, moment.today, intent === 'carry')
+  }
+  const kept = resolveEdits(edited, resultEdits, moment.now)
+  if (!kept.ok) return refuse(kept.message)
+
+  const tables = putEntries(edited, kept.value.entries)
+  const entries = [...kept.value.entries, ...asked.value.entries]
+  return {
+    ok: true,
+    tables,
+    entries,
+    inverse: [...asked.value.inverse, ...kept.value.inverse],
+    shifts: changedPlans(before, tables, entries).flatMap((change) => shiftsIn(change, moment)),
+  }
+}
