@@ -1,0 +1,99 @@
+import { useEffect, useId, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { DIALOG_WIDTH, DOCK_CLEARANCE, RADIUS, SPACE, TOUCH } from '@/constants/layout'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useKeyboardShown } from '@/hooks/useKeyboardShown'
+import { themedStyles } from '@/hooks/usePalette'
+import { useStores } from '@/hooks/useStores'
+import { useIsPro } from '@/hooks/useViewpoint'
+import type { Notice } from '@/stores/noticeStore'
+import { AppText } from './AppText'
+import { Press } from './Press'
+
+function Toast({ message, action, dismiss }: Notice & { dismiss: () => void }): ReactNode {
+  const styles = useStyles()
+  useAnnouncement(message)
+  return (
+    <View style={styles.toast}>
+      <AppText type="strong" colour="page" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Press
+          label={action.label}
+          onPress={() => {
+            dismiss()
+            action.run()
+          }}
+        >
+          <AppText type="strong" colour="invertedAccent">
+            {action.label}
+          </AppText>
+        </Press>
+      )}
+    </View>
+  )
+}
+
+/** A native modal covers the app, so each has its own copy of this, and only the newest shows. */
+export function Toasts(): ReactNode {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const navigation = useAppNavigation()
+  const isPro = useIsPro()
+  const typing = useKeyboardShown()
+  const id = useId()
+  const { notice, warning, hosts, notify, warn, host } = useStore(useStores().notices)
+
+  useEffect(() => host(id), [host, id])
+  if (hosts.at(-1) !== id) return null
+
+  const rebalance = (sprintId: string): Notice['action'] => ({
+    label: 'Rebalance',
+    run: () => navigation.navigate('SprintDetail', { sprintId, sheet: 'rebalance' }, { pop: true }),
+  })
+  const edge = typing
+    ? { top: insets.top + SPACE.sm }
+    : { bottom: insets.bottom + DOCK_CLEARANCE - SPACE.sm }
+  return (
+    <View role="status" style={[styles.tray, edge]}>
+      {warning && (
+        <Toast
+          message={warning.message}
+          action={isPro ? rebalance(warning.sprintId) : undefined}
+          dismiss={() => warn(null)}
+        />
+      )}
+      {notice && <Toast {...notice} dismiss={() => notify(null)} />}
+    </View>
+  )
+}
+
+// Touches pass through all but the action, so a toast never blocks the row under it.
+const useStyles = themedStyles((palette) => ({
+  tray: {
+    position: 'absolute',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    width: '100%',
+    maxWidth: DIALOG_WIDTH,
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    paddingHorizontal: 18,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.text,
+    pointerEvents: 'box-none',
+  },
+  message: { paddingVertical: SPACE.sm, pointerEvents: 'none' },
+}))

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react'
+import { Button } from '@/components/shared/Button'
+import { Sheet } from '@/components/shared/Sheet'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useForm } from '@/hooks/useForm'
+import { usePlanner } from '@/hooks/usePlanner'
+import { useProGate } from '@/hooks/useProGate'
+import { edit } from '@/utils/edits/recordEdits'
+import { nextSprintDraft, type SprintDraft } from '@/utils/nextSprint'
+import { isValidDraft, SprintFields } from './SprintFields'
+
+type Props = { teamId: string; onClose: () => void }
+
+export function NewSprintSheet({ teamId, onClose }: Props): ReactNode {
+  const { commit, newId, notify, tables, today } = usePlanner()
+  const navigation = useAppNavigation()
+  const gate = useProGate()
+  // The id is fixed when the sheet opens, so a second tap on Save makes no second sprint.
+  const [sprintId] = useState(newId)
+  const [suggested, setSuggested] = useState(() => nextSprintDraft(tables(), teamId, today()))
+  const form = useForm(suggested)
+
+  function change(changes: Partial<SprintDraft>): void {
+    if (changes.teamId) setSuggested(nextSprintDraft(tables(), changes.teamId, today()))
+    form.change(changes)
+  }
+
+  function save(): void {
+    gate('sprints', () => {
+      if (!commit([edit('sprints', sprintId, { ...form.values, archived: false })]).ok) return
+      onClose()
+      const run = (): void => navigation.navigate('SprintDetail', { sprintId })
+      notify({ message: 'Sprint created', action: { label: 'Open', run } })
+    })
+  }
+
+  return (
+    <Sheet
+      title="New sprint"
+      dirty={form.changes.name !== undefined}
+      onClose={onClose}
+      footer={<Button label="Save" grow disabled={!isValidDraft(form.values)} onPress={save} />}
+    >
+      <SprintFields draft={form.values} onChange={change} onSubmit={save} />
+    </Sheet>
+  )
+}

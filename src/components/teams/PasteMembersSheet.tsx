@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react'
+import type { Roster } from '@/types/plan'
+
+export const PasteMembersSheet: (props: {
+  roster: Roster
+  onClose: () => void
+}) => ReactNode = () => null

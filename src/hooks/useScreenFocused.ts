@@ -1,0 +1,18 @@
+import { NavigationContext } from '@react-navigation/native'
+import { use, useCallback, useSyncExternalStore } from 'react'
+
+/** Like `useIsFocused`, and true outside any screen. */
+export function useScreenFocused(): boolean {
+  const navigation = use(NavigationContext)
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const stops = [
+        navigation?.addListener('focus', listener),
+        navigation?.addListener('blur', listener),
+      ]
+      return () => stops.forEach((stop) => stop?.())
+    },
+    [navigation],
+  )
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true)
+}

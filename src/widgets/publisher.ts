@@ -1,0 +1,3 @@
+import type { WidgetPublisher } from '@/types/widget'
+
+export const widgetPublisher: WidgetPublisher | null = null
