@@ -1,0 +1,3 @@
+import type { Cloud } from '@/types/cloud'
+
+export const devCloud: Cloud | null = null

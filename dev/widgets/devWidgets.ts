@@ -1,0 +1,3 @@
+import type { WidgetPublisher } from '@/types/widget'
+
+export const devWidgets: WidgetPublisher | null = null
