@@ -2,10 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Device, Unsubscribe } from '@/types/device'
 import type { LoadShift, Refusal, Viewpoint } from '@/types/plan'
 import type { Replica, ReplicaState } from '@/types/replica'
-import type { Edit } from '@/types/tables'
+import type { Edit, Tables } from '@/types/tables'
 import { overCapacityText, worsens } from '@/utils/alerts'
 import { refuse } from '@/utils/commit/guards'
 import { stageEdits, type Intent, type Staged } from '@/utils/commit/stageEdits'
+import { limitPassed, PAYWALL_REASONS } from '@/utils/tier'
 import type { NoticeState } from './noticeStore'
 
 export type CommitOptions = {
@@ -73,6 +74,14 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
     return stageEdits(tables, edits, { ...viewpoint(), now: device.now() }, intent)
   }
 
+  /** Undo may bring back more than Free allows, but never more than there was. */
+  function revert(inverse: readonly Edit[], original: Tables): void {
+    const staged = viewpoint().isPro ? null : stage(inverse, 'restore')
+    const limit = staged?.ok ? limitPassed(original, staged.tables) : null
+    if (limit) notify({ message: PAYWALL_REASONS[limit] })
+    else commit(inverse, { intent: 'restore' })
+  }
+
   const commit: PlannerState['commit'] = (edits, { intent, undoable, quiet } = {}) => {
     const staged = stage(edits, intent)
     if (!staged.ok) {
@@ -80,9 +89,10 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
       return staged
     }
     const { entries, inverse, shifts } = staged
+    const before = replica.state().tables
     replica.apply(entries)
     alert(shifts)
-    const undo = (): void => void commit(inverse, { intent: 'restore' })
+    const undo = (): void => revert(inverse, before)
     if (undoable) notify({ message: undoable, action: { label: 'Undo', run: undo } })
     return { ok: true, undo }
   }

@@ -208,3 +208,6 @@ export const SCHEMAS: { [C in Collection]: v.GenericSchema<unknown, Records[C]> 
 export const COLLECTIONS = Object.keys(SCHEMAS) as Collection[]
 
 export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, { updatedAt: 0 })
+
+/** How a member with no allocation counts. */
+export const UNALLOCATED = { capacity: 0, plannedLoad: 0, calculated: null }

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js'
+import { DEFAULT_HOLIDAY_NAME } from '@/constants/defaults'
 import { MAX_NAME_LENGTH } from '@/constants/limits'
 import type { DateRange, IsoDate, Parsed } from '@/types/fields'
 import { addDays, datesIn, localDate } from './calendar'
@@ -10,6 +11,9 @@ export type CalendarDay = { date: IsoDate; name: string }
 export const MAX_CALENDAR_MEGABYTES = 5
 const MAX_DAYS = 2000
 const MAX_REPEATS = 20_000
+
+// Many feeds write an all-day date without marking it as one.
+ICAL.design.strict = false
 
 class TooLarge extends Error {}
 
@@ -41,6 +45,13 @@ function eventsIn(text: string): ICAL.Event[] {
   })
 }
 
+function nameOf({ component }: ICAL.Event): string {
+  const summary = String(component.getFirstPropertyValue('summary') ?? '').replace(/\s+/g, ' ')
+  return (
+    Array.from(summary.trim()).slice(0, MAX_NAME_LENGTH).join('').trim() || DEFAULT_HOLIDAY_NAME
+  )
+}
+
 function daysIn(events: readonly ICAL.Event[], within: DateRange): CalendarDay[] {
   const days = new Map<string, CalendarDay>()
   let repeats = 0
@@ -48,11 +59,7 @@ function daysIn(events: readonly ICAL.Event[], within: DateRange): CalendarDay[]
   function add(event: ICAL.Event, { startDate, endDate }: DateRange): void {
     if (String(event.component.getFirstPropertyValue('status')).toUpperCase() === 'CANCELLED')
       return
-    const title =
-      String(event.component.getFirstPropertyValue('summary') ?? '')
-        .replace(/\s+/g, ' ')
-        .trim() || 'Holiday'
-    const name = Array.from(title).slice(0, MAX_NAME_LENGTH).join('').trim()
+    const name = nameOf(event)
     const shown = {
       startDate: startDate > within.startDate ? startDate : within.startDate,
       endDate: endDate < within.endDate ? endDate : within.endDate,
@@ -62,6 +69,7 @@ function daysIn(events: readonly ICAL.Event[], within: DateRange): CalendarDay[]
   }
 
   for (const event of events) {
+    if (!event.component.hasProperty('dtstart')) throw new Error(`“${nameOf(event)}” has no date.`)
     if (!event.isRecurring()) {
       add(event, rangeOf(event.startDate, event.endDate))
       continue
@@ -95,9 +103,7 @@ export function readHolidays(text: string, within: DateRange): Parsed<CalendarDa
       : refuse(`This calendar has no events from ${years}.`)
   } catch (error) {
     if (error instanceof TooLarge) {
-      return refuse(
-        `This calendar has more than ${MAX_DAYS} days of events. Choose one with holidays alone.`,
-      )
+      return refuse('This calendar has too many events. Choose one with holidays alone.')
     }
     return refuse(
       `This calendar is damaged: ${error instanceof Error ? error.message : String(error)}`,

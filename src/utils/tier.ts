@@ -22,9 +22,21 @@ export function isProAt(
   return entitlement.isPro && (entitlement.expiresAt === null || now < entitlement.expiresAt)
 }
 
+const FREE_LIMITS = [
+  { reason: 'teams', most: FREE_TEAMS, list: teamsOf },
+  { reason: 'sprints', most: FREE_SPRINTS, list: sprintsOf },
+] as const
+
 /** Whether the next use of a feature takes Pro. */
 export function takesPro(tables: Tables, reason: PaywallReason): boolean {
-  if (reason === 'sprints') return sprintsOf(tables).length >= FREE_SPRINTS
-  if (reason === 'teams') return teamsOf(tables).length >= FREE_TEAMS
-  return true
+  const limit = FREE_LIMITS.find((candidate) => candidate.reason === reason)
+  return !limit || limit.list(tables).length >= limit.most
+}
+
+/** The Free limit that a change passes, or goes further past. */
+export function limitPassed(before: Tables, after: Tables): PaywallReason | null {
+  const passed = FREE_LIMITS.find(
+    ({ most, list }) => list(after).length > Math.max(most, list(before).length),
+  )
+  return passed?.reason ?? null
 }

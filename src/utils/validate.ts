@@ -40,9 +40,10 @@ export function parseNumber(typed: string, schema = amountSchema): Parsed<number
 /** Japanese, Arabic and Persian keypads type digits of their own. */
 function withAsciiDigits(text: string): string {
   return text
-    .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066b', '.')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) =>
+      String(digit.charCodeAt(0) % 16),
+    )
+    .replace(/[\u066b\uff0e]/, '.')
 }
 
 /** Why a form's dates cannot be saved, or null. */

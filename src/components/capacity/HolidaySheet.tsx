@@ -5,6 +5,7 @@ import { Field, Problem } from '@/components/shared/Field'
 import { TextField } from '@/components/shared/Input'
 import { PreviewSheet } from '@/components/shared/PreviewSheet'
 import { Row } from '@/components/shared/Stack'
+import { DEFAULT_HOLIDAY_NAME } from '@/constants/defaults'
 import { useForm } from '@/hooks/useForm'
 import { usePlanner } from '@/hooks/usePlanner'
 import { useToday } from '@/hooks/useViewpoint'
@@ -17,13 +18,11 @@ import { parseWith, problemOf } from '@/utils/validate'
 type Values = Pick<Holiday, 'teamId' | 'name' | 'date' | 'exemptMemberIds'>
 type Props = { roster: Roster; holiday: Holiday | null; onClose: () => void }
 
-const UNNAMED = 'Holiday'
-
 export function HolidaySheet({ roster, holiday, onClose }: Props): ReactNode {
   const [freshId] = useState(usePlanner().newId)
   const blank = { teamId: roster.team.id, name: '', date: useToday(), exemptMemberIds: [] }
   const { values, changes, change } = useForm<Values>(holiday ?? blank)
-  const name = values.name.trim() || UNNAMED
+  const name = values.name.trim() || DEFAULT_HOLIDAY_NAME
   const nameProblem = problemOf(parseWith(nameSchema, name))
   const dateProblem = problemOf(parseWith(dateSchema, values.date))
   const exempt = values.exemptMemberIds
@@ -42,7 +41,7 @@ export function HolidaySheet({ roster, holiday, onClose }: Props): ReactNode {
     >
       <TextField
         label="Holiday name"
-        placeholder={UNNAMED}
+        placeholder={DEFAULT_HOLIDAY_NAME}
         value={values.name}
         problem={nameProblem}
         onChangeText={(text) => change({ name: text })}

@@ -7,10 +7,12 @@ import { counted, percentText } from '@/utils/words'
 import { AppText } from './AppText'
 import { Banner } from './Banner'
 import { UtilizationBar } from './Bar'
-import { RowCard } from './Card'
 import { Icon } from './Icon'
+import { PagedRows } from './PagedRows'
 import { Section } from './Section'
 import { Row, Stack } from './Stack'
+
+const PAGE = 8
 
 function ShiftRow({ shift, name }: { shift: LoadShift; name: string }): ReactNode {
   const { before, after } = shift
@@ -42,15 +44,22 @@ export function ShiftList({ shifts }: { shifts: readonly LoadShift[] }): ReactNo
   const newlyOver = changed.filter(({ before, after }) => after.over && !before?.over)
   const people = new Set(newlyOver.map(({ after }) => after.member.id)).size
   const more = shifts.some(({ before }) => before?.over) ? 'more ' : ''
+  // In a long list, those who end up over must not hide behind "Show more".
+  const shown =
+    changed.length > PAGE
+      ? [...changed].sort((a, b) => Number(b.after.over) - Number(a.after.over))
+      : changed
   return (
     <Section title="What this does">
-      <RowCard>
-        {changed.map((shift) => {
+      <PagedRows
+        items={shown}
+        pageSize={PAGE}
+        draw={(shift) => {
           const { member } = shift.after
           const name = severalSprints ? `${member.name} · ${shift.sprint.name}` : member.name
           return <ShiftRow key={shift.sprint.id + member.id} shift={shift} name={name} />
-        })}
-      </RowCard>
+        }}
+      />
       {people > 0 && (
         <Banner
           tone="over"

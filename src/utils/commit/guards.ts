@@ -1,8 +1,8 @@
-import type { PaywallReason, Refusal, SprintPlan } from '@/types/plan'
+import type { Refusal, SprintPlan } from '@/types/plan'
 import type { Entry, Tables } from '@/types/tables'
 import { planOf } from '@/utils/plans'
 import { findLive } from '@/utils/tables'
-import { PAYWALL_REASONS, takesPro } from '@/utils/tier'
+import { limitPassed, PAYWALL_REASONS } from '@/utils/tier'
 
 export function refuse(message: string): Refusal {
   return { ok: false, message, paywall: null }
@@ -12,13 +12,6 @@ export const LOCKED_BY_TASKS = 'The unit and team cannot change once a sprint ha
 
 export function hasTasks(plan: SprintPlan): boolean {
   return plan.tasks.length + plan.carried.length > 0
-}
-
-function proReason(before: Tables, { collection, record }: Entry): PaywallReason | null {
-  if (collection === 'tasks') return 'tasks'
-  if (collection !== 'sprints' && collection !== 'teams') return null
-  const isNew = !record.deleted && !findLive(before, collection, record.id)
-  return isNew && takesPro(before, collection) ? collection : null
 }
 
 function sprintProblem(before: Tables, after: Tables, id: string): string | null {
@@ -47,9 +40,11 @@ export function guard(
   entries: readonly Entry[],
   isPro: boolean,
 ): Refusal | null {
+  const editsTasks = entries.some((entry) => entry.collection === 'tasks')
+  const paywall = isPro ? null : (limitPassed(before, after) ?? (editsTasks ? 'tasks' : null))
+  if (paywall) return { ok: false, message: PAYWALL_REASONS[paywall], paywall }
+
   for (const entry of entries) {
-    const paywall = isPro ? null : proReason(before, entry)
-    if (paywall) return { ok: false, message: PAYWALL_REASONS[paywall], paywall }
     const problem =
       (entry.collection === 'sprints' && sprintProblem(before, after, entry.record.id)) ||
       (entry.collection === 'tasks' && taskProblem(before, after, entry.record.id))

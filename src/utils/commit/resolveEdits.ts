@@ -1,5 +1,5 @@
 import type { Parsed } from '@/types/fields'
-import { DEFAULT_SETTINGS, SCHEMAS, type Stored } from '@/types/records'
+import { DEFAULT_SETTINGS, SCHEMAS, UNALLOCATED, type Stored } from '@/types/records'
 import type { Edit, Entry, Tables } from '@/types/tables'
 import { findEntry, isStub } from '@/utils/tables'
 import { parseWith } from '@/utils/validate'
@@ -20,7 +20,7 @@ function mergeByRecord(edits: readonly Edit[]): Iterable<Edit> {
 }
 
 /** The old value of each field that differs. */
-function replacedFields(before: Stored, after: Record<string, unknown>): [string, unknown][] {
+function replacedFields(before: object, after: Record<string, unknown>): [string, unknown][] {
   return Object.entries(before).filter(
     ([field, value]) =>
       field !== 'updatedAt' &&
@@ -46,8 +46,9 @@ export function resolveEdits(
     const parsed = parseWith<Stored>(SCHEMAS[collection], draft)
     if (!parsed.ok) return parsed
 
-    const replaced = before ? replacedFields(before, parsed.value) : [['deleted', true] as const]
-    if (replaced.length === 0) continue
+    const absent = collection === 'allocations' ? UNALLOCATED : { deleted: true }
+    const replaced = replacedFields(before ?? absent, parsed.value)
+    if (before && replaced.length === 0) continue
     resolved.entries.push({ collection, record: parsed.value, pending: true })
     resolved.inverse.push({ collection, id, fields: Object.fromEntries(replaced) })
   }

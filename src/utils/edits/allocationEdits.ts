@@ -1,4 +1,4 @@
-import type { Allocation } from '@/types/records'
+import { UNALLOCATED, type Allocation } from '@/types/records'
 import type { Edit, Tables } from '@/types/tables'
 import { derivedId } from '@/utils/ids'
 import { planOf } from '@/utils/plans'
@@ -15,14 +15,7 @@ export function allocationEdit(
 ): Edit {
   const existing = planOf(tables, sprintId)?.allocations.get(memberId)
   if (existing) return edit('allocations', existing.id, figures)
-  const blank = {
-    sprintId,
-    memberId,
-    capacity: 0,
-    plannedLoad: 0,
-    calculated: null,
-    deleted: false,
-  }
+  const blank = { ...UNALLOCATED, sprintId, memberId, deleted: false }
   return edit('allocations', derivedId('allocation', sprintId, memberId), { ...blank, ...figures })
 }
 

@@ -1,20 +1,21 @@
-import type { Member } from '@/types/records'
+import type { Member, TimeOff } from '@/types/records'
 import type { Edit, Tables } from '@/types/tables'
+import { covers } from '@/utils/calendar'
 import { memberOf, personIdOf } from '@/utils/plans'
 import { placesOf } from '@/utils/sharedPeople'
 import { childrenOf } from '@/utils/tables'
 import { newMembers } from './memberEdits'
 import { deletion, edit } from './recordEdits'
-import { newTimeOff } from './timeOffEdits'
 
-function copiedTimeOff(
-  tables: Tables,
-  from: Member,
-  personId: string,
-  newId: () => string,
-): Edit[] {
-  return childrenOf(tables, 'timeOff', personIdOf(from)).map((range) =>
-    newTimeOff(tables, { ...range, personId }, newId),
+function timeOffOf(tables: Tables, member: Member): readonly TimeOff[] {
+  return childrenOf(tables, 'timeOff', personIdOf(member))
+}
+
+function includes(outer: TimeOff, inner: TimeOff): boolean {
+  return (
+    covers(outer, inner.startDate) &&
+    covers(outer, inner.endDate) &&
+    (inner.halfDay || !outer.halfDay)
   )
 }
 
@@ -44,8 +45,11 @@ export function linkEdits(
   return [
     ...placesOf(tables, twin).map(({ id }) => edit('members', id, { personId })),
     edit('members', twin.id, { sharePercent }),
-    ...childrenOf(tables, 'timeOff', personIdOf(twin)).map(({ id }) => deletion('timeOff', id)),
-    ...copiedTimeOff(tables, twin, personId, newId),
+    ...timeOffOf(tables, twin).map((range) =>
+      timeOffOf(tables, member).some((own) => includes(own, range))
+        ? deletion('timeOff', range.id)
+        : edit('timeOff', range.id, { personId }),
+    ),
   ]
 }
 
@@ -54,6 +58,6 @@ export function unlinkEdits(tables: Tables, member: Member, newId: () => string)
   const personId = newId()
   return [
     edit('members', member.id, { personId }),
-    ...copiedTimeOff(tables, member, personId, newId),
+    ...timeOffOf(tables, member).map((range) => edit('timeOff', newId(), { ...range, personId })),
   ]
 }

@@ -34,7 +34,9 @@ function withoutDay(tables: Tables, range: TimeOff, date: IsoDate, spareId: () =
   if (range.startDate === date) return [edit('timeOff', range.id, { startDate: after })]
   const shortened = edit('timeOff', range.id, { endDate: before })
   if (range.endDate === date) return [shortened]
-  return [shortened, newTimeOff(tables, { ...range, startDate: after }, spareId)]
+  const restId = derivedId('timeOff', range.id, after)
+  const id = findLive(tables, 'timeOff', restId) ? spareId() : restId
+  return [shortened, edit('timeOff', id, { ...range, startDate: after })]
 }
 
 /** Sets how much of one day a person works (1, 0.5 or 0), and leaves their other days as they are. */
