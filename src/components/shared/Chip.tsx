@@ -9,6 +9,8 @@ import { Press } from './Press'
 
 type Props = {
   label: string
+  /** Overrides the accessible name. It must contain `label`. */
+  name?: string
   onPress: () => void
   icon?: LucideIcon
   role?: 'button' | 'switch' | 'checkbox' | 'radio'
@@ -16,13 +18,13 @@ type Props = {
 }
 
 /** A pill: a filter when it can be checked, and otherwise a shortcut. */
-export function Chip({ label, onPress, icon, role = 'button', checked }: Props): ReactNode {
+export function Chip({ label, name, onPress, icon, role = 'button', checked }: Props): ReactNode {
   const styles = useStyles()
   const glyph = icon ?? (checked ? Check : null)
   const colour = checked ? 'accentText' : 'text'
   return (
     <Press
-      label={label}
+      label={name ?? label}
       role={role}
       aria-checked={role === 'button' ? undefined : checked}
       onPress={onPress}
