@@ -39,3 +39,14 @@ export function Problem({ text }: { text: string }): ReactNode {
     </AppText>
   )
 }
+
+/** Renders the distinct, non-null validation `messages` of the fields in one row. */
+export function ValidationErrors({
+  messages,
+}: {
+  messages: readonly (string | null)[]
+}): ReactNode {
+  return [...new Set(messages)].map(
+    (message) => message && <Problem key={message} text={message} />,
+  )
+}

@@ -7,6 +7,7 @@ import { usePlanner } from '@/hooks/usePlanner'
 import { useProGate } from '@/hooks/useProGate'
 import { edit } from '@/utils/edits/recordEdits'
 import { nextSprintDraft, type SprintDraft } from '@/utils/nextSprint'
+import { findEntry } from '@/utils/tables'
 import { isValidDraft, SprintFields } from './SprintFields'
 
 type Props = { teamId: string; onClose: () => void }
@@ -15,7 +16,6 @@ export function NewSprintSheet({ teamId, onClose }: Props): ReactNode {
   const { commit, newId, notify, tables, today } = usePlanner()
   const navigation = useAppNavigation()
   const gate = useProGate()
-  // The id is fixed when the sheet opens, so a second tap on Save makes no second sprint.
   const [sprintId] = useState(newId)
   const [suggested, setSuggested] = useState(() => nextSprintDraft(tables(), teamId, today()))
   const form = useForm(suggested)
@@ -26,6 +26,8 @@ export function NewSprintSheet({ teamId, onClose }: Props): ReactNode {
   }
 
   function save(): void {
+    // A double tap calls this twice before a re-render, with the same `sprintId`.
+    if (findEntry(tables(), 'sprints', sprintId)) return
     gate('sprints', () => {
       if (!commit([edit('sprints', sprintId, { ...form.values, archived: false })]).ok) return
       onClose()

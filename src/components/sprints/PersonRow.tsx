@@ -6,7 +6,7 @@ import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
 import { UtilizationBar } from '@/components/shared/Bar'
 import { CardSlice } from '@/components/shared/Card'
-import { Hint, Problem } from '@/components/shared/Field'
+import { Hint, ValidationErrors } from '@/components/shared/Field'
 import { AmountInput } from '@/components/shared/Input'
 import { Row, Stack } from '@/components/shared/Stack'
 import { SPACE } from '@/constants/layout'
@@ -62,9 +62,9 @@ export const PersonRow = memo(function PersonRow(props: Props): ReactNode {
   const unsaved = useStore(useStores().typedEstimate, (typed) =>
     typed.memberId === member.id ? typed.difference : 0,
   )
-  const load = isPro ? addAmounts(props.load, unsaved) : planned.value
+  // `unsaved` lags `props.load` by one unpainted render, in which their sum can be negative.
+  const load = isPro ? Math.max(addAmounts(props.load, unsaved), 0) : planned.value
   const utilization = utilizationOf(load, capacity.value)
-  const problem = capacity.problem ?? planned.problem
 
   const inColumn = (
     column: FieldColumn,
@@ -116,7 +116,7 @@ export const PersonRow = memo(function PersonRow(props: Props): ReactNode {
               : `${percentText(utilization.percent)} · ${roomText(utilization)}`}
           </AppText>
         </Row>
-        {problem !== null && <Problem text={problem} />}
+        <ValidationErrors messages={[planned.problem, capacity.problem]} />
         {sprint.calculated && (
           <CapacityWorking sprintId={sprint.id} member={member} source={capacitySource} />
         )}

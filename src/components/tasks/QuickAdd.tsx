@@ -11,6 +11,7 @@ import { useLayout } from '@/hooks/useLayout'
 import { usePlanner } from '@/hooks/usePlanner'
 import { useTaskFacts } from '@/hooks/useTaskFacts'
 import { newTasks } from '@/utils/edits/taskEdits'
+import { findEntry } from '@/utils/tables'
 import { parseNumber, problemOf } from '@/utils/validate'
 import { unitSign } from '@/utils/words'
 import { AssigneeSheet } from './taskOptions'
@@ -21,6 +22,7 @@ type Props = { sprintId: string | null; onAdded: () => void }
 export function QuickAdd({ sprintId, onAdded }: Props): ReactNode {
   const { commit, tables, newId, today } = usePlanner()
   const titleInput = useRef<TextInput>(null)
+  const [taskId, setTaskId] = useState(newId)
   const [title, setTitle] = useState('')
   const [typed, setTyped] = useState('')
   const [chosenId, setChosenId] = useState<string | null>(null)
@@ -32,13 +34,15 @@ export function QuickAdd({ sprintId, onAdded }: Props): ReactNode {
   const problem = problemOf(estimate) ?? refusal
 
   function add(): void {
-    if (!estimate.ok) return
-    const task = { id: newId(), title, estimate: estimate.value, assigneeId }
+    // A double tap calls this twice before a re-render, with the same `taskId`.
+    if (!estimate.ok || findEntry(tables(), 'tasks', taskId)) return
+    const task = { id: taskId, title, estimate: estimate.value, assigneeId }
     const edits = newTasks(tables(), sprintId, [task], today())
     const outcome = commit(edits, { quiet: true, undoable: 'Task added' })
     setRefusal(outcome.ok ? null : outcome.message)
     titleInput.current?.focus()
     if (!outcome.ok) return
+    setTaskId(newId())
     setTitle('')
     setTyped('')
     requestAnimationFrame(onAdded)

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
 import { IconButton } from '@/components/shared/Button'
-import { Problem } from '@/components/shared/Field'
+import { ValidationErrors } from '@/components/shared/Field'
 import { Icon } from '@/components/shared/Icon'
 import { AmountInput, Input } from '@/components/shared/Input'
 import { OptionSheet } from '@/components/shared/OptionSheet'
@@ -49,7 +49,7 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
 
   const wrongUnit =
     task.unit && task.unit !== unit ? `Estimated in ${task.unit}. Enter ${unit}.` : null
-  const problem = title.problem ?? estimate.problem ?? wrongUnit
+  const errorMessages = [title.problem, estimate.problem ?? wrongUnit]
 
   return (
     <View style={styles.frame}>
@@ -110,9 +110,9 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
           />
         </View>
       </View>
-      {problem !== null && (
+      {errorMessages.some(Boolean) && (
         <View style={styles.problem}>
-          <Problem text={problem} />
+          <ValidationErrors messages={errorMessages} />
         </View>
       )}
       {open === 'status' && (

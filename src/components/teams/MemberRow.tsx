@@ -7,7 +7,7 @@ import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
 import { IconButton } from '@/components/shared/Button'
 import { CardSlice } from '@/components/shared/Card'
-import { Problem } from '@/components/shared/Field'
+import { ValidationErrors } from '@/components/shared/Field'
 import { Input } from '@/components/shared/Input'
 import { Row, Stack } from '@/components/shared/Stack'
 import { SPACE } from '@/constants/layout'
@@ -40,7 +40,6 @@ export const MemberRow = memo(function MemberRow({ member, first, last }: Props)
     (text) => edit('members', member.id, { role: text }),
     roleSchema,
   )
-  const problem = name.problem ?? role.problem
   const field = [styles.grow, { flexBasis: 150 * textScale }]
 
   function remove(): void {
@@ -93,7 +92,7 @@ export const MemberRow = memo(function MemberRow({ member, first, last }: Props)
               />
             </View>
           </Row>
-          {problem !== null && <Problem text={problem} />}
+          <ValidationErrors messages={[name.problem, role.problem]} />
         </Stack>
       </Swipeable>
     </CardSlice>

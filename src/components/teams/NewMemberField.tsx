@@ -11,24 +11,29 @@ import { usePlanner } from '@/hooks/usePlanner'
 import { newMembers } from '@/utils/edits/memberEdits'
 import { edit } from '@/utils/edits/recordEdits'
 import { rosterOf } from '@/utils/plans'
+import { findEntry } from '@/utils/tables'
 
 type Props = { teamId: string; input: RefObject<TextInput | null>; onAdded: () => void }
 
 /** Enter adds the member and is ready for the next. */
 export function NewMemberField({ teamId, input, onAdded }: Props): ReactNode {
   const { commit, tables, newId } = usePlanner()
+  const [memberId, setMemberId] = useState(newId)
   const [name, setName] = useState('')
   const [problem, setProblem] = useState<string | null>(null)
 
   function add(): void {
+    // A double tap calls this twice before a re-render, with the same `memberId`.
+    if (findEntry(tables(), 'members', memberId)) return
     const team = rosterOf(tables(), teamId)
       ? []
       : [edit('teams', teamId, { name: DEFAULT_TEAM_NAME })]
-    const member = newMembers(tables(), teamId, [{ id: newId(), name }])
+    const member = newMembers(tables(), teamId, [{ id: memberId, name }])
     const outcome = commit([...team, ...member], { quiet: true })
     setProblem(outcome.ok ? null : outcome.message)
     input.current?.focus()
     if (!outcome.ok) return
+    setMemberId(newId())
     setName('')
     requestAnimationFrame(onAdded)
   }
