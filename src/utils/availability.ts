@@ -64,8 +64,11 @@ export function settledLines(
 }
 
 export function availabilityOf(plan: SprintPlan, member: Member, today: IsoDate): Availability {
-  const kept = settledLines(plan, today).find((line) => line.memberId === member.id)
-  if (kept && kept.calculatedCapacity !== null) return kept
-  const current = fromCalendar(plan.roster, plan.sprint, member)
-  return kept ? { ...current, personDays: kept.personDays } : current
+  const snapshots = settledLines(plan, today)
+  if (snapshots.length === 0) return fromCalendar(plan.roster, plan.sprint, member)
+  const snapshot = snapshots.find(({ memberId }) => memberId === member.id)
+  // A member without a snapshot joined the team after the sprint finished.
+  if (!snapshot) return { personDays: 0, calculatedCapacity: 0 }
+  if (snapshot.calculatedCapacity !== null) return snapshot
+  return { ...fromCalendar(plan.roster, plan.sprint, member), personDays: snapshot.personDays }
 }

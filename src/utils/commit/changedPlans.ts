@@ -3,6 +3,7 @@ import type { Collection } from '@/types/records'
 import type { Entry, Tables } from '@/types/tables'
 import { planOf, rosterOf, teamSprintsOf, teamsOf } from '@/utils/plans'
 import { findEntry } from '@/utils/tables'
+import { canAffectSprint } from './rosterDiff'
 
 export type PlanChange = { before: SprintPlan | null; after: SprintPlan }
 
@@ -23,8 +24,10 @@ export function changedPlans(
   }
   if (entries.some((entry) => ROSTER_PARTS.includes(entry.collection))) {
     for (const { id } of teamsOf(after)) {
-      if (rosterOf(before, id) === rosterOf(after, id)) continue
-      for (const sprint of teamSprintsOf(after, id)) sprintIds.add(sprint.id)
+      const [rosterBefore, rosterAfter] = [rosterOf(before, id), rosterOf(after, id)]
+      for (const sprint of teamSprintsOf(after, id)) {
+        if (canAffectSprint(rosterBefore, rosterAfter, sprint)) sprintIds.add(sprint.id)
+      }
     }
   }
   return [...sprintIds].flatMap((id) => {

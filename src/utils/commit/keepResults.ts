@@ -2,85 +2,61 @@ import type { IsoDate } from '@/types/fields'
 import type { SprintPlan } from '@/types/plan'
 import type { SprintResult } from '@/types/records'
 import type { Edit, Fields, Tables } from '@/types/tables'
-import { availabilityOf, basisOf } from '@/utils/availability'
 import { isUnfinished } from '@/utils/backlog'
+import { edit } from '@/utils/edits/recordEdits'
 import { derivedId } from '@/utils/ids'
 import { isFinished } from '@/utils/sprintState'
 import { findLive } from '@/utils/tables'
-import { formerLines, workloadOf } from '@/utils/workload'
 import type { PlanChange } from './changedPlans'
+import { getSnapshotFields } from './memberSnapshots'
 
-type Kept = Fields<'sprintResults'> | null
+type CarriedTask = SprintResult['carried'][number]
+type ResultFields = Fields<'sprintResults'>
 
-function currentLines(plan: SprintPlan, today: IsoDate): SprintResult['members'] {
-  return workloadOf(plan, { today, isPro: false }).people.map(
-    ({ member, capacity, plannedLoad }) => {
-      const { personDays, calculatedCapacity } = availabilityOf(plan, member, today)
-      return { memberId: member.id, personDays, calculatedCapacity, capacity, plannedLoad }
-    },
-  )
+/** The unfinished tasks of `before` that are in another sprint or the backlog in `tables`. */
+function findMovedTasks(before: SprintPlan, tables: Tables): CarriedTask[] {
+  return before.tasks
+    .filter(isUnfinished)
+    .filter(({ id }) => {
+      const editedTask = findLive(tables, 'tasks', id)
+      return editedTask !== null && editedTask.sprintId !== before.sprint.id
+    })
+    .map(({ id, assigneeId, estimate }) => ({ taskId: id, assigneeId, estimate }))
 }
 
-/** Someone who joins the team after a sprint has finished was not available for it. */
-function joinerLines(before: SprintPlan, after: SprintPlan): SprintResult['members'] {
-  // A past sprint that was entered before its team had anyone is still being filled in.
-  if (before.roster.members.length === 0 && !before.result) return []
-  return after.roster.members
-    .filter(({ id }) => !before.roster.members.some((member) => member.id === id))
-    .filter(({ id }) => !before.result?.members.some((line) => line.memberId === id))
-    .map(({ id }) => ({
-      memberId: id,
-      personDays: 0,
-      calculatedCapacity: 0,
-      capacity: 0,
-      plannedLoad: 0,
-    }))
+/** Adds `movedTasks` to `carried` and drops the tasks that have returned; null if there are none. */
+function getCarriedFields(after: SprintPlan, movedTasks: CarriedTask[]): ResultFields | null {
+  const hasReturnedTasks = after.carried.length < (after.result?.carried.length ?? 0)
+  if (movedTasks.length === 0 && !hasReturnedTasks) return null
+  const byTaskId = new Map([...after.carried, ...movedTasks].map((task) => [task.taskId, task]))
+  return { carried: [...byTaskId.values()] }
 }
 
-function settle(before: SprintPlan, after: SprintPlan, today: IsoDate): Kept {
-  const basis = basisOf(before.sprint)
-  if (before.roster === after.roster || basis !== basisOf(after.sprint)) return null
-  // A sprint that runs again follows the calendar, so what was kept for it is out of date.
-  if (!isFinished(before.sprint, today)) return before.result?.basis ? { basis: null } : null
-
-  const lines = currentLines(before, today)
-  if (JSON.stringify(lines) === JSON.stringify(currentLines(after, today))) return null
-  return {
-    basis,
-    members: [...lines, ...formerLines(before, today), ...joinerLines(before, after)],
-  }
-}
-
-function carry(before: SprintPlan, tables: Tables): Kept {
-  const leaving = before.tasks.filter(isUnfinished).filter(({ id }) => {
-    const task = findLive(tables, 'tasks', id)
-    return task !== null && task.sprintId !== before.sprint.id
-  })
-  if (leaving.length === 0) return null
-  const work = leaving.map(({ id, assigneeId, estimate }) => ({ taskId: id, assigneeId, estimate }))
-  return { carried: [...before.carried, ...work] }
+function buildResultEdit({ sprint, result }: SprintPlan, fields: ResultFields): Edit {
+  if (result) return edit('sprintResults', result.id, fields)
+  const defaults = { sprintId: sprint.id, basis: null, members: [], carried: [], deleted: false }
+  return edit('sprintResults', derivedId('result', sprint.id), { ...defaults, ...fields })
 }
 
 /**
- * The SprintResult edits that keep a finished sprint's figures when a change from outside would
- * rewrite them. With `carrying`, unfinished work that leaves a running sprint is kept as well.
+ * Builds the SprintResult edits that preserve each finished sprint's figures across `changes`.
+ * `tables` is the state after the edit. With `isWrapUp`, unfinished tasks that leave an Active
+ * sprint are recorded too.
  */
 export function keepResults(
   changes: readonly PlanChange[],
   tables: Tables,
   today: IsoDate,
-  carrying: boolean,
+  isWrapUp: boolean,
 ): Edit[] {
   return changes.flatMap(({ before, after }): Edit[] => {
     if (!before) return []
-    const settled = settle(before, after, today)
-    const carried = carrying || isFinished(before.sprint, today) ? carry(before, tables) : null
-    if (!settled && !carried) return []
-
-    const sprintId = before.sprint.id
-    const blank = { sprintId, basis: null, members: [], carried: [], deleted: false }
-    const fields = { ...(before.result ? null : blank), ...settled, ...carried }
-    const id = before.result?.id ?? derivedId('result', sprintId)
-    return [{ collection: 'sprintResults', id, fields }]
+    const hasStarted = before.sprint.startDate <= today
+    const recordsMovedTasks = hasStarted && (isWrapUp || isFinished(before.sprint, today))
+    const movedTasks = recordsMovedTasks ? findMovedTasks(before, tables) : []
+    const carriedFields = getCarriedFields(after, movedTasks)
+    const snapshotFields = getSnapshotFields(before, after, today)
+    if (!carriedFields && !snapshotFields) return []
+    return [buildResultEdit(before, { ...snapshotFields, ...carriedFields })]
   })
 }

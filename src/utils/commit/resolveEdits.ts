@@ -1,5 +1,11 @@
 import type { Parsed } from '@/types/fields'
-import { DEFAULT_SETTINGS, SCHEMAS, UNALLOCATED, type Stored } from '@/types/records'
+import {
+  DEFAULT_SETTINGS,
+  SCHEMAS,
+  UNALLOCATED,
+  type Collection,
+  type Stored,
+} from '@/types/records'
 import type { Edit, Entry, Tables } from '@/types/tables'
 import { findEntry, isStub } from '@/utils/tables'
 import { parseWith } from '@/utils/validate'
@@ -8,6 +14,15 @@ export type Resolved = {
   entries: Entry[]
   /** The edits that take these back, field by field. */
   inverse: Edit[]
+}
+
+/**
+ * The fields that undo a record's creation, for records that are created implicitly. Deleting one
+ * would also discard what later edits stored in it.
+ */
+const CREATION_INVERSES: Partial<Record<Collection, object>> = {
+  allocations: UNALLOCATED,
+  sprintResults: { carried: [] },
 }
 
 function mergeByRecord(edits: readonly Edit[]): Iterable<Edit> {
@@ -46,7 +61,7 @@ export function resolveEdits(
     const parsed = parseWith<Stored>(SCHEMAS[collection], draft)
     if (!parsed.ok) return parsed
 
-    const absent = collection === 'allocations' ? UNALLOCATED : { deleted: true }
+    const absent = CREATION_INVERSES[collection] ?? { deleted: true }
     const replaced = replacedFields(before ?? absent, parsed.value)
     if (before && replaced.length === 0) continue
     resolved.entries.push({ collection, record: parsed.value, pending: true })
