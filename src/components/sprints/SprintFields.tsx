@@ -20,13 +20,15 @@ type Props = {
   onSubmit: () => void
   /** The sprint has tasks, which fix its unit and team. */
   locked?: boolean
+  /** Omits the team field, for a form whose team is fixed. */
+  hideTeam?: boolean
 }
 
 export function isValidDraft(draft: SprintDraft): boolean {
   return parseWith(nameSchema, draft.name).ok && datesProblem(draft) === null
 }
 
-export function SprintFields({ draft, onChange, onSubmit, locked }: Props): ReactNode {
+export function SprintFields({ draft, onChange, onSubmit, locked, hideTeam }: Props): ReactNode {
   const teams = useTables(teamsOf)
   const workdays = teams.find(({ id }) => id === draft.teamId)?.workdays ?? DEFAULT_WORKDAYS
   return (
@@ -38,13 +40,15 @@ export function SprintFields({ draft, onChange, onSubmit, locked }: Props): Reac
         onChangeText={(name) => onChange({ name })}
         onSubmitEditing={isValidDraft(draft) ? onSubmit : undefined}
       />
-      <SelectField
-        label="Team"
-        options={teams.map(({ id, name }) => ({ value: id, title: name }))}
-        value={draft.teamId}
-        disabled={locked}
-        onChange={(teamId) => onChange({ teamId })}
-      />
+      {!hideTeam && (
+        <SelectField
+          label="Team"
+          options={teams.map(({ id, name }) => ({ value: id, title: name }))}
+          value={draft.teamId}
+          disabled={locked}
+          onChange={(teamId) => onChange({ teamId })}
+        />
+      )}
       <DateRangeFields range={draft} onChange={onChange} />
       {datesProblem(draft) === null && (
         <AppText type="cardTitle" aria-live="polite">
