@@ -1,15 +1,68 @@
+import debounce from 'lodash.debounce'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Unsubscribe } from '@/types/device'
 import type { Replica } from '@/types/replica'
 import type { Services } from '@/types/services'
+import { localMidnight } from '@/utils/calendar'
+import { createWidgetSnapshot } from '@/utils/widgetSnapshot'
 import type { BillingState } from './billingStore'
+import type { SyncState } from './syncStore'
 import type { TodayState } from './todayStore'
 
-type Parts = {
+type Dependencies = {
   services: Services
   replica: Replica
   billing: StoreApi<BillingState>
   today: StoreApi<TodayState>
+  sync?: StoreApi<SyncState>
 }
 
-export const startWidgetFeed: (parts: Parts) => Unsubscribe = () => () => undefined
+export const PUBLISH_DEBOUNCE_MS = 1000
+
+/** Publishes a widget snapshot once per launch, and again whenever its content changes. */
+export function startWidgetFeed({ services, replica, billing, today }: Dependencies): Unsubscribe {
+  const { widgets, device, crashReporter } = services
+  if (!widgets) return () => undefined
+  let publishedKey: string | null = null
+  let isForeground = true
+
+  const publishIfChanged = (): void => {
+    const { phase, tables } = replica.state()
+    const { loaded, isPro, entitlement } = billing.getState()
+    if (phase !== 'ready' || !loaded) return
+
+    const viewpoint = { today: today.getState().today, isPro }
+    const snapshot = createWidgetSnapshot(tables, viewpoint, entitlement.expiresAt)
+    // Days left and the iOS timeline also depend on the date and the time zone.
+    const key = JSON.stringify([snapshot, localMidnight(viewpoint.today)])
+    if (key === publishedKey) return
+
+    publishedKey = key
+    widgets.publish(snapshot).catch((error: unknown) => {
+      // The next state change or foreground transition retries.
+      publishedKey = null
+      crashReporter?.recordError(error)
+    })
+  }
+  const debouncedPublish = debounce(publishIfChanged, PUBLISH_DEBOUNCE_MS)
+
+  function handleChange(): void {
+    // Timers are suspended in the background, where pending drafts are still committed.
+    if (isForeground) debouncedPublish()
+    else publishIfChanged()
+  }
+
+  const unsubscribers = [
+    replica.subscribe(handleChange),
+    billing.subscribe(handleChange),
+    today.subscribe(handleChange),
+    device.watchForeground((isNowForeground) => {
+      isForeground = isNowForeground
+      handleChange()
+    }),
+  ]
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe())
+    debouncedPublish.cancel()
+  }
+}
