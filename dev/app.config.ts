@@ -1,11 +1,12 @@
+import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
+import { dirname } from 'node:path'
+import { APP_ID, createAppConfig } from '../app.config'
 
+// A separate identifier gives the dev build its own storage, apart from an installed release.
 const config: ExpoConfig = {
-  name: 'Loadline',
+  ...createAppConfig(`${APP_ID}.dev`, dirname(__dirname)),
   slug: 'loadline-dev',
-  scheme: 'loadline',
-  userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single', favicon: `${__dirname}/../assets/favicon.png` },
 }
 
 export default config
