@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native'
+import { Linking } from 'react-native'
 import type { StackRoutes } from '@/types/routes'
 import type { TabName } from './tabs'
 
@@ -27,6 +28,8 @@ export const PAGE_NAMES = Object.keys(PAGES) as PageName[]
 
 export const LINKING: LinkingOptions<StackRoutes> = {
   prefixes: ['loadline://'],
+  // The default has a 150 ms timeout, which drops a widget's URL on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A link always opens on top of the tabs, so there is a way back.
     initialRouteName: 'Tabs',

@@ -50,7 +50,7 @@ export function createStores(services: Services): Stores {
     typedEstimate: createTypedEstimateStore(),
     start() {
       const stops = [today, billing, planner, sync].map((store) => store.getState().start())
-      stops.push(startWidgetFeed({ services, replica, billing, today }))
+      stops.push(startWidgetFeed({ services, replica, billing, today, sync }))
       return () => stops.forEach((stop) => stop())
     },
   }
