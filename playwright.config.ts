@@ -17,4 +17,17 @@ export default defineConfig({
     launchOptions: CHROMIUM,
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'default' },
+    {
+      name: 'double-size text',
+      testMatch: 'narrowScreen.spec.ts',
+      use: {
+        launchOptions: {
+          ...CHROMIUM,
+          args: [...CHROMIUM.args, '--blink-settings=defaultFontSize=32'],
+        },
+      },
+    },
+  ],
 })
