@@ -89,3 +89,16 @@ it.each([
 ])('refuses %s', (_what, contents, reason) => {
   expect(read(contents)).toEqual({ ok: false, message: expect.stringMatching(reason) })
 })
+
+it.each([
+  ['trailing spaces', ' \r\n'],
+  ['CR line ends', '\r'],
+])('reads a yearly event from a file with %s', (_description, lineEnd) => {
+  const text = calendar([...MAY_DAY, 'RRULE:FREQ=YEARLY']).replaceAll('\r\n', lineEnd)
+  expect(read(text).value.map((day) => day.date)).toEqual(['2027-05-01', '2028-05-01'])
+})
+
+it('keeps the space before a line fold', () => {
+  const text = calendar(['SUMMARY:May ', ' Day', 'DTSTART;VALUE=DATE:20270501'])
+  expect(read(text).value[0].name).toBe('May Day')
+})

@@ -30,8 +30,15 @@ function rangeOf(start: ICAL.Time, end: ICAL.Time): DateRange {
   return { startDate, endDate: endDate < startDate ? startDate : endDate }
 }
 
+/** Removes the trailing spaces and bare CR line ends that editors leave and ical.js rejects. */
+function normalizeLines(text: string): string {
+  // A line that starts with whitespace continues the previous one, whose trailing space is content.
+  const logicalLines = text.replace(/\r\n?/g, '\n').split(/\n(?![ \t])/)
+  return logicalLines.map((line) => line.trimEnd()).join('\n')
+}
+
 function eventsIn(text: string): ICAL.Event[] {
-  const parsed = ICAL.parse(text) as unknown[]
+  const parsed = ICAL.parse(normalizeLines(text)) as unknown[]
   const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed) as unknown[][]
   const components = calendars.flatMap((data) =>
     new ICAL.Component(data).getAllSubcomponents('vevent'),

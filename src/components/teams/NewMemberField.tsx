@@ -7,6 +7,7 @@ import { Input } from '@/components/shared/Input'
 import { Row, Stack } from '@/components/shared/Stack'
 import { DEFAULT_TEAM_NAME } from '@/constants/defaults'
 import { TOUCH } from '@/constants/layout'
+import { useLayout } from '@/hooks/useLayout'
 import { usePlanner } from '@/hooks/usePlanner'
 import { newMembers } from '@/utils/edits/memberEdits'
 import { edit } from '@/utils/edits/recordEdits'
@@ -18,6 +19,7 @@ type Props = { teamId: string; input: RefObject<TextInput | null>; onAdded: () =
 /** Enter adds the member and is ready for the next. */
 export function NewMemberField({ teamId, input, onAdded }: Props): ReactNode {
   const { commit, tables, newId } = usePlanner()
+  const { cramped } = useLayout()
   const [memberId, setMemberId] = useState(newId)
   const [name, setName] = useState('')
   const [problem, setProblem] = useState<string | null>(null)
@@ -44,7 +46,7 @@ export function NewMemberField({ teamId, input, onAdded }: Props): ReactNode {
         <Input
           ref={input}
           label="New member name"
-          placeholder="Add a member"
+          placeholder={cramped ? 'Add a name' : 'Add a member'}
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"
