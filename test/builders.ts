@@ -1,13 +1,10 @@
-import { FORMAT_VERSION } from '@/constants/format'
-import { bucketKey, bucketText, FORMAT_KEY } from '@/services/local/layout'
-import { COLLECTIONS } from '@/types/records'
-import { resolveEdits } from '@/utils/commit/resolveEdits'
 import { stageEdits } from '@/utils/commit/stageEdits'
 import { allocationEdit } from '@/utils/edits/allocationEdits'
 import { edit } from '@/utils/edits/recordEdits'
 import { planOf } from '@/utils/plans'
 import { summaryOf } from '@/utils/progress'
-import { EMPTY_TABLES, putEntries } from '@/utils/tables'
+import { EMPTY_TABLES } from '@/utils/tables'
+import { buildTables } from './seedStorage'
 
 // Builders make edits. Left to their defaults, they all belong to team 'team' and sprint 'sprint',
 // which runs from Monday 1 March to Friday 12 March 2027 and is Active on TODAY.
@@ -59,11 +56,7 @@ export const aHoliday = (date, { id = `holiday-${date}`, ...fields } = {}) =>
 export const someTimeOff = (personId, startDate, endDate = startDate, fields = {}) =>
   edit('timeOff', `off-${serial++}`, { personId, startDate, endDate, ...fields })
 
-export function tablesOf(edits, now = NOW) {
-  const resolved = resolveEdits(EMPTY_TABLES, edits, now)
-  if (!resolved.ok) throw new Error(resolved.message)
-  return putEntries(EMPTY_TABLES, resolved.value.entries)
-}
+export const tablesOf = (edits, now = NOW) => buildTables(edits, now)
 
 /** The tables after the planner commits these edits. */
 export function committed(tables, edits, viewpoint = PRO, intent = 'edit') {
@@ -75,12 +68,4 @@ export function committed(tables, edits, viewpoint = PRO, intent = 'edit') {
 export const summaryIn = (tables, viewpoint = PRO, sprintId = 'sprint') =>
   summaryOf(planOf(tables, sprintId), viewpoint)
 
-/** The storage keys and values of a device that holds these tables. */
-export function storedValues(tables) {
-  const buckets = COLLECTIONS.flatMap((collection) =>
-    tables[collection].buckets.flatMap((bucket, index) =>
-      bucket.size > 0 ? [[bucketKey(collection, index), bucketText(bucket.values())]] : [],
-    ),
-  )
-  return Object.fromEntries([[FORMAT_KEY, String(FORMAT_VERSION)], ...buckets])
-}
+export { serializeTables as storedValues } from './seedStorage'

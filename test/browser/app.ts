@@ -1,11 +1,9 @@
 import { test as base, expect } from '@playwright/test'
-import { BILLING_KEY, NEW_ACCOUNT, proUntil } from '../../dev/localBilling'
-import { NOW, storedValues, tablesOf } from '../builders'
+import { NOW, tablesOf } from '../builders'
+import { PRO_STORAGE, seedLocalStorage, serializeTables } from '../seedStorage'
 import { serve } from '../serve'
 
 export { expect }
-
-const BLANK_PAGE = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' }
 
 /** The dev build in one page, with its controls found by role and name. */
 export function driver(page) {
@@ -35,14 +33,9 @@ export function driver(page) {
      * null leaves the real clock. A reload keeps whatever the test has changed since.
      */
     async open({ path = '/', edits = null, pro = false, now = NOW, storage = {} } = {}) {
-      const values = { ...(edits && storedValues(tablesOf(edits, now ?? Date.now()))) }
-      const entitlement = proUntil(Date.parse('2099-01-01'))
-      if (pro) values[BILLING_KEY] = JSON.stringify({ ...NEW_ACCOUNT, entitlement })
-      if (pro) values['loadline.entitlement'] = JSON.stringify(entitlement)
+      const records = edits && serializeTables(tablesOf(edits, now ?? Date.now()))
       if (now !== null) await page.clock.install({ time: now })
-      await page.route('/seed', (route) => route.fulfill(BLANK_PAGE), { times: 1 })
-      await page.goto('/seed')
-      await page.evaluate((seed) => Object.assign(localStorage, seed), { ...values, ...storage })
+      await seedLocalStorage(page, { ...records, ...(pro && PRO_STORAGE), ...storage })
       await page.goto(path)
     },
 
