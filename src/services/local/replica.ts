@@ -130,7 +130,11 @@ export function createReplica(
     relink(changes) {
       if (state.phase !== 'ready') return
       const link = { ...state.link, ...changes }
-      queueText(LINK_KEY, JSON.stringify(link))
+      const writeLink = (): Promise<void> => storage.setItem(LINK_KEY, JSON.stringify(link))
+      // A later cursor update moves LINK_KEY to the end of the queue. A new owner has its own queue
+      // key, so that it is always stored before any record of that account.
+      if (link.ownerId !== state.link.ownerId) queue.addLast('owner', writeLink)
+      queue.addLast(LINK_KEY, writeLink)
       save({ link })
     },
     erase(link) {

@@ -1,0 +1,1 @@
+export { DefaultProviderButton as ProviderButton } from './DefaultProviderButton'
