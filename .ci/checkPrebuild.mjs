@@ -135,6 +135,16 @@ describe('Android project', async () => {
     ])
   })
 
+  it('has a provider class for each receiver', () => {
+    for (const receiver of application.receiver) {
+      const classPath = `${APP_ID}${getAndroidName(receiver)}`.replaceAll('.', '/')
+      assert.match(
+        readText(`android/app/src/main/java/${classPath}.java`),
+        /extends RNWidgetProvider/,
+      )
+    }
+  })
+
   it('refreshes each widget every 30 minutes', () => {
     for (const receiver of application.receiver) {
       const providerInfo = readXmlResource(receiver['meta-data'][0].$['android:resource'])

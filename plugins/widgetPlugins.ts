@@ -62,5 +62,6 @@ export function getWidgetPlugins(
     `${repositoryRoot}/plugins/withoutPushCapabilities`,
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', androidOptions],
+    `${repositoryRoot}/plugins/withWorkingDirectoryCheck`,
   ]
 }
