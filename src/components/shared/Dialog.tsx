@@ -5,7 +5,7 @@ import { DIALOG_WIDTH, RADIUS, SPACE } from '@/constants/layout'
 import { themedStyles } from '@/hooks/usePalette'
 import { AppText } from './AppText'
 import { Button } from './Button'
-import { Overlay } from './Overlay'
+import { Backdrop, Overlay } from './Overlay'
 import { Panel, type PanelProps } from './Panel'
 
 /** A centred box, shown for as long as it is rendered. Over a sheet, render it inside that sheet. */
@@ -14,6 +14,7 @@ export function Dialog(props: PanelProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets()
   return (
     <Overlay label={props.title} onClose={props.onClose}>
+      <Backdrop onPress={props.onClose} />
       <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
         <View style={styles.box}>
           <Panel {...props} />

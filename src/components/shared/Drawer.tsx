@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SPACE } from '@/constants/layout'
 import { useKeyboardShown } from '@/hooks/useKeyboardShown'
 import { themedStyles } from '@/hooks/usePalette'
-import { Overlay } from './Overlay'
+import { Backdrop, Overlay } from './Overlay'
 import { Panel, type PanelProps } from './Panel'
 
 const HANDLE_HEIGHT = 28
-const SLIDE = { duration: 220 }
+const ANIMATION_CONFIG = { duration: 220 }
 
-// The library's own handle and background call themselves sliders, which they are not.
+// The library's default handle and background have the `adjustable` role, which does not apply here.
 function Handle(): ReactNode {
   const styles = useStyles()
   return (
@@ -26,30 +26,35 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />
 }
 
-/** The bottom sheet behind `Sheet`. It is as tall as its content, up to the room that is free. */
+/** The bottom sheet behind `Sheet`. Its height fits its content, up to the available height. */
 export function Drawer({
   swipeToClose,
   ...panel
 }: PanelProps & { swipeToClose: boolean }): ReactNode {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const [room, setRoom] = useState(useWindowDimensions().height)
-  const bounds = {
-    maxHeight: room - insets.top - HANDLE_HEIGHT - SPACE.lg,
+  // Overlay reduces the container's height while the keyboard is open.
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height)
+  const contentStyle = {
+    maxHeight: containerHeight - insets.top - HANDLE_HEIGHT - SPACE.lg,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
     paddingBottom: useKeyboardShown() ? 0 : insets.bottom,
   }
   return (
     <Overlay label={panel.title} onClose={panel.onClose}>
       <GestureHandlerRootView
-        style={styles.stage}
-        onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+        style={styles.container}
+        onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
       >
+        {/* Android's GestureHandlerRootView ignores `pointerEvents`, so taps cannot pass it. */}
+        <Backdrop onPress={panel.onClose} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animationConfigs={SLIDE}
-          // Attached, it sits in a clipping box, which a browser scrolls when the focus moves in.
+          animationConfigs={ANIMATION_CONFIG}
+          // Otherwise the container has `overflow: hidden`, and a browser scrolls it on focus.
           detached
           enableContentPanningGesture={false}
           enableOverDrag={false}
@@ -58,7 +63,7 @@ export function Drawer({
           backgroundComponent={Background}
           onClose={panel.onClose}
         >
-          <BottomSheetView style={bounds}>
+          <BottomSheetView style={contentStyle}>
             <Panel {...panel} />
           </BottomSheetView>
         </BottomSheet>
@@ -68,7 +73,7 @@ export function Drawer({
 }
 
 const useStyles = themedStyles((palette) => ({
-  stage: { flex: 1, pointerEvents: 'box-none' },
+  container: { flex: 1 },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 38, height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.border },
   background: {

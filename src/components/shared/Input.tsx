@@ -36,11 +36,15 @@ export function Input({
       aria-label={label}
       aria-invalid={invalid}
       autoComplete="off"
+      // In landscape, Android would cover the form and its bars with a full-screen editor.
+      disableFullscreenUI
       inputMode={numeric ? 'decimal' : 'text'}
       enterKeyHint={rest.multiline ? undefined : 'done'}
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={largestScale(TYPE.input.fontSize)}
       placeholderTextColor={palette.muted}
+      // Android centres multiline text vertically by default.
+      textAlignVertical={rest.multiline ? 'top' : 'center'}
       style={[styles.box, styles.text, bare && styles.bare, invalid && styles.invalid, style]}
       {...(keepFocus ? KEEP_FOCUS_PROPS : null)}
       {...rest}

@@ -1,41 +1,45 @@
-import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
+import { useLayoutEffect, type ReactNode } from 'react'
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { themedStyles } from '@/hooks/usePalette'
 import { useScreenFocused } from '@/hooks/useScreenFocused'
+import { OverlayModal, type OverlayModalProps } from './OverlayModal'
 import { Toasts } from './Toasts'
 
-type Props = { label: string; onClose: () => void; children: ReactNode }
-
-/** The modal under each sheet and dialog. It holds the focus; Escape, Back and the scrim close it. */
-export function Overlay({ label, onClose, children }: Props): ReactNode {
+/** The modal layer of a sheet or dialog: a scrim, keyboard avoidance and a host for toasts. */
+export function Overlay({ label, onClose, children }: OverlayModalProps): ReactNode {
   const styles = useStyles()
-  // It steps aside while another screen, such as the Paywall, covers its own.
+
+  // KeyboardAvoidingView reacts only to keyboard events, so it would miss an open keyboard.
+  // Dismissing also blurs the inline field behind the overlay, which saves its draft.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+  }, [])
+
+  // A modal would cover a screen that is pushed above its owner, such as the Paywall.
   if (!useScreenFocused()) return null
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <OverlayModal label={label} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
         {children}
       </KeyboardAvoidingView>
       <Toasts />
-    </Modal>
+    </OverlayModal>
+  )
+}
+
+/** The tap target behind an overlay's content. Assistive technology uses the Close button. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
   )
 }
 
 const useStyles = themedStyles((palette) => ({
-  scrim: { backgroundColor: palette.scrim },
-  stage: { flex: 1, pointerEvents: 'box-none' },
+  container: { flex: 1, backgroundColor: palette.scrim },
 }))

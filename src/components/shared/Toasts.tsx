@@ -8,8 +8,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useKeyboardShown } from '@/hooks/useKeyboardShown'
 import { themedStyles } from '@/hooks/usePalette'
 import { useStores } from '@/hooks/useStores'
-import { useIsPro } from '@/hooks/useViewpoint'
-import type { Notice } from '@/stores/noticeStore'
+import { useTables } from '@/hooks/useTables'
+import { useViewpoint } from '@/hooks/useViewpoint'
+import type { Notice, Warning } from '@/stores/noticeStore'
+import { isFinished } from '@/utils/sprintState'
+import { findLive } from '@/utils/tables'
 import { AppText } from './AppText'
 import { Press } from './Press'
 
@@ -38,35 +41,40 @@ function Toast({ message, action, dismiss }: Notice & { dismiss: () => void }): 
   )
 }
 
-/** A native modal covers the app, so each has its own copy of this, and only the newest shows. */
+/** The over-capacity toast. With Pro, it offers to rebalance a sprint that is not finished. */
+function WarningToast({
+  message,
+  sprintId,
+  dismiss,
+}: Warning & { dismiss: () => void }): ReactNode {
+  const navigation = useAppNavigation()
+  const { today, isPro } = useViewpoint()
+  const sprint = useTables((tables) => findLive(tables, 'sprints', sprintId))
+  const canRebalance = isPro && sprint !== null && !isFinished(sprint, today)
+  const action = {
+    label: 'Rebalance',
+    run: () => navigation.navigate('SprintDetail', { sprintId, sheet: 'rebalance' }, { pop: true }),
+  }
+  return <Toast message={message} action={canRebalance ? action : undefined} dismiss={dismiss} />
+}
+
+/** A native modal covers the app, so each overlay mounts its own instance. The newest one renders. */
 export function Toasts(): ReactNode {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const navigation = useAppNavigation()
-  const isPro = useIsPro()
-  const typing = useKeyboardShown()
+  const isKeyboardShown = useKeyboardShown()
   const id = useId()
   const { notice, warning, hosts, notify, warn, host } = useStore(useStores().notices)
 
   useEffect(() => host(id), [host, id])
   if (hosts.at(-1) !== id) return null
 
-  const rebalance = (sprintId: string): Notice['action'] => ({
-    label: 'Rebalance',
-    run: () => navigation.navigate('SprintDetail', { sprintId, sheet: 'rebalance' }, { pop: true }),
-  })
-  const edge = typing
+  const position = isKeyboardShown
     ? { top: insets.top + SPACE.sm }
     : { bottom: insets.bottom + DOCK_CLEARANCE - SPACE.sm }
   return (
-    <View role="status" style={[styles.tray, edge]}>
-      {warning && (
-        <Toast
-          message={warning.message}
-          action={isPro ? rebalance(warning.sprintId) : undefined}
-          dismiss={() => warn(null)}
-        />
-      )}
+    <View role="status" style={[styles.container, position]}>
+      {warning && <WarningToast {...warning} dismiss={() => warn(null)} />}
       {notice && <Toast {...notice} dismiss={() => notify(null)} />}
     </View>
   )
@@ -74,7 +82,7 @@ export function Toasts(): ReactNode {
 
 // Touches pass through all but the action, so a toast never blocks the row under it.
 const useStyles = themedStyles((palette) => ({
-  tray: {
+  container: {
     position: 'absolute',
     alignSelf: 'center',
     alignItems: 'center',
