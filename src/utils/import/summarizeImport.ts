@@ -1,0 +1,43 @@
+import { sumAmounts } from '@/utils/amounts'
+import type { TaskChange } from './compareTasks'
+import type { ImportSelection } from './importEdits'
+import type { ImportReview } from './review'
+
+export type ImportSummary = { taskCount: number; totalEstimate: number; breakdown: string }
+
+/** Joins the non-zero counts, as in "3 new · 1 skipped". A line breaks only between counts. */
+export function formatCounts(counts: Record<string, number>): string {
+  const entries = Object.entries(counts).filter(([, count]) => count > 0)
+  return entries.map(([label, count]) => `${count} ${label}`.replaceAll(' ', '\u00a0')).join(' · ')
+}
+
+function countKind(changes: readonly TaskChange[], kind: TaskChange['kind']): number {
+  return changes.filter((change) => change.kind === kind).length
+}
+
+/** Totals the file's tasks as they would be after the import, without the unticked rows. */
+export function summarizeImport(review: ImportReview, selection: ImportSelection): ImportSummary {
+  const { changes, departed, reading, unit } = review
+  const unchanged = changes.filter(({ kind }) => kind === 'unchanged')
+  const included = [...selection.changes, ...unchanged]
+  const blockedCount = countKind(changes, 'blocked')
+  const totalEstimate = sumAmounts(included, ({ existing, fields }) => {
+    const task = { ...existing, ...fields }
+    return (task.unit ?? unit) === unit ? (task.estimate ?? 0) : 0
+  })
+  const counts = formatCounts({
+    changed: countKind(selection.changes, 'changed'),
+    new: countKind(selection.changes, 'new'),
+    unchanged: unchanged.length,
+    unticked: changes.length - included.length - blockedCount,
+    'left the file': departed.length,
+    skipped: reading.skipped.length + blockedCount,
+  })
+  const isUpToDate =
+    changes.length > 0 && unchanged.length === changes.length && departed.length === 0
+  return {
+    taskCount: included.length,
+    totalEstimate,
+    breakdown: isUpToDate ? `Already up to date · ${counts}` : counts,
+  }
+}
