@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest'
+import {
+  aMember,
+  anAllocation,
+  aSprint,
+  aTask,
+  aTeam,
+  FREE,
+  PRO,
+  summaryIn,
+  tablesOf,
+  TODAY,
+} from '@test/builders'
+import { formatSprintMessage } from './sprintMessage'
+
+const tables = tablesOf([
+  aTeam(),
+  aMember('Asha'),
+  aMember('Ben'),
+  aSprint(),
+  anAllocation('asha', 10, 9),
+  anAllocation('ben', 8),
+  aTask('Login', 12, { assigneeId: 'asha', status: 'inProgress', source: 'Jira', key: 'PAY-1' }),
+  aTask('Reset', 1),
+])
+
+/** The first line is omitted, because its dates depend on the locale. */
+const formatBody = (viewpoint, includesTasks) =>
+  formatSprintMessage(summaryIn(tables, viewpoint), TODAY, includesTasks).split('\n').slice(1)
+
+test('the short message has one line per person', () => {
+  expect(formatBody(PRO, false)).toEqual([
+    'Planned 13 of 18 pts',
+    '',
+    'Asha: 12 of 10 pts (120%) ⚠ over by 2 pts',
+    'Ben: 0 of 8 pts (0%)',
+    'Unassigned: 1 pt',
+  ])
+})
+
+test('the long message lists each task under its assignee', () => {
+  expect(formatBody(PRO, true).slice(2)).toEqual([
+    'Asha: 12 of 10 pts (120%) ⚠ over by 2 pts',
+    '• PAY-1 Login (12 pts, in progress)',
+    '',
+    'Ben: 0 of 8 pts (0%)',
+    '',
+    'Unassigned: 1 pt',
+    '• Reset (1 pt)',
+  ])
+})
+
+test('the message gives planned loads on Free', () => {
+  expect(formatBody(FREE, false)).toEqual([
+    'Planned 9 of 18 pts',
+    '',
+    'Asha: 9 of 10 pts (90%)',
+    'Ben: 0 of 8 pts (0%)',
+  ])
+})
