@@ -2,7 +2,6 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { aMember, aSprint, aTask, aTeam, NOW } from '@test/builders'
 import { launch } from '@test/fakeDevice'
 import { DAY_MS } from '@/constants/limits'
-import { NO_LINK } from '@/types/replica'
 import { edit } from '@/utils/edits/recordEdits'
 import { proUntil } from '../../dev/localBilling'
 import { PUBLISH_DEBOUNCE_MS } from './widgetFeed'
@@ -104,7 +103,14 @@ describe('the widget feed', () => {
 
   it('clears the sprints when all data is deleted', async () => {
     const { stores, getLastSnapshot } = await launchWithWidgets()
-    stores.replica.erase(NO_LINK)
+    stores.sync.getState().eraseDevice()
+    await waitForDebounce()
+    expect(getLastSnapshot().sprints).toEqual([])
+  })
+
+  it('clears the sprints when another account signs in', async () => {
+    const { stores, getLastSnapshot } = await launchWithWidgets()
+    stores.sync.setState({ status: { kind: 'ownerMismatch', pendingCount: 0 } })
     await waitForDebounce()
     expect(getLastSnapshot().sprints).toEqual([])
   })

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/types/device'
 import type { Replica } from '@/types/replica'
 import type { Services } from '@/types/services'
 import { localMidnight } from '@/utils/calendar'
+import { EMPTY_TABLES } from '@/utils/tables'
 import { createWidgetSnapshot } from '@/utils/widgetSnapshot'
 import type { BillingState } from './billingStore'
 import type { SyncState } from './syncStore'
@@ -14,13 +15,14 @@ type Dependencies = {
   replica: Replica
   billing: StoreApi<BillingState>
   today: StoreApi<TodayState>
-  sync?: StoreApi<SyncState>
+  sync: StoreApi<SyncState>
 }
 
 export const PUBLISH_DEBOUNCE_MS = 1000
 
 /** Publishes a widget snapshot once per launch, and again whenever its content changes. */
-export function startWidgetFeed({ services, replica, billing, today }: Dependencies): Unsubscribe {
+export function startWidgetFeed(dependencies: Dependencies): Unsubscribe {
+  const { services, replica, billing, today, sync } = dependencies
   const { widgets, device, crashReporter } = services
   if (!widgets) return () => undefined
   let publishedKey: string | null = null
@@ -31,8 +33,11 @@ export function startWidgetFeed({ services, replica, billing, today }: Dependenc
     const { loaded, isPro, entitlement } = billing.getState()
     if (phase !== 'ready' || !loaded) return
 
+    // After a change of account, the local records belong to the previous user.
+    const isOwnerMismatch = sync.getState().status.kind === 'ownerMismatch'
+    const visibleTables = isOwnerMismatch ? EMPTY_TABLES : tables
     const viewpoint = { today: today.getState().today, isPro }
-    const snapshot = createWidgetSnapshot(tables, viewpoint, entitlement.expiresAt)
+    const snapshot = createWidgetSnapshot(visibleTables, viewpoint, entitlement.expiresAt)
     // Days left and the iOS timeline also depend on the date and the time zone.
     const key = JSON.stringify([snapshot, localMidnight(viewpoint.today)])
     if (key === publishedKey) return
@@ -56,6 +61,7 @@ export function startWidgetFeed({ services, replica, billing, today }: Dependenc
     replica.subscribe(handleChange),
     billing.subscribe(handleChange),
     today.subscribe(handleChange),
+    sync.subscribe(handleChange),
     device.watchForeground((isNowForeground) => {
       isForeground = isNowForeground
       handleChange()
