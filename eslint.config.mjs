@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
 import { configs as typescript } from 'typescript-eslint'
 
 /** Top to bottom. A layer imports only from itself and the layers after it. */
@@ -39,6 +40,56 @@ const restrict = (files, patterns) => ({
 })
 const EXTRA = { services: [noReact], utils: [noPlatform], types: [noPlatform] }
 
+/** The host globals that React Native or Expo installs on Hermes. */
+const HERMES_HOST_GLOBALS = new Set([
+  'AbortController',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'fetch',
+  'Intl',
+  'performance',
+  'process',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+])
+const HERMES_MESSAGE = 'Hermes lacks this API, so it can be used only in a .web file.'
+const unsupportedGlobals = [
+  ...Object.keys({ ...globals.browser, ...globals.node }),
+  'Atomics',
+  'FinalizationRegistry',
+  'Iterator',
+  'SharedArrayBuffer',
+  'Temporal',
+].filter((name) => !HERMES_HOST_GLOBALS.has(name))
+const unsupportedSyntax = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=/^(Map|Object)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="RegExp"][property.name="escape"]',
+  'MemberExpression[property.name=/^(toSorted|formatRange|getOrInsert|getOrInsertComputed)$/]',
+  // An iterator helper, such as `map.values().filter()`.
+  'MemberExpression[object.callee.property.name=/^(entries|keys|values|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+]
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...unsupportedGlobals.map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...unsupportedSyntax.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+  ],
+}
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '{,dev/}{ios,android}/', 'test-results/', 'scratch/']),
   expo,
@@ -72,6 +123,11 @@ export default defineConfig(
     },
   },
   { files: ['src/**', 'App.tsx', 'index.ts'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**', 'App.tsx', 'index.ts'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: hermesRules,
+  },
   restrict(['App.tsx', 'index.ts'], []),
   restrict(['src/widgets/**'], [noParents, noLayers(above('utils'))]),
   LAYERS.map((layer) =>
