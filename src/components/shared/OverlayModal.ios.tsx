@@ -9,6 +9,7 @@ import type { OverlayModalProps } from './OverlayModal'
 // - Unmounting a Modal that presents another dismisses only the inner one. The outer one remains,
 //   invisible, and blocks all touches.
 // The app therefore presents one Modal at a time, and renders nested overlays inside it.
+// A portal passes new props on in an effect, so a nested text input must keep its own state.
 
 const modalQueue = createModalQueue()
 const InsideModalContext = createContext(false)
