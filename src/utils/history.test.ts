@@ -76,7 +76,11 @@ it('averages planned load and capacity on Free', () => {
     anAllocation('asha', 10, 8, 'past-1'),
     anAllocation('asha', 20, 13, 'past-2'),
   ])
-  expect(getAverages(tables, FREE)).toMatchObject({ planned: 10.5, capacity: 15 })
+  expect(getAverages(tables, FREE)).toMatchObject({
+    planned: 10.5,
+    capacity: 15,
+    utilizationPercent: 70,
+  })
 })
 
 /** Asha's sprints, oldest first and ending with the Active one, from `[load, capacity]` pairs. */

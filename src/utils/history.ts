@@ -12,7 +12,13 @@ import { utilizationOf, workloadOf } from './workload'
 export const RECENT_SPRINT_COUNT = 6
 const MIN_STREAK_LENGTH = 2
 
-export type Averages = { velocity: number; planned: number; capacity: number; donePercent: number }
+export type Averages = {
+  velocity: number
+  planned: number
+  capacity: number
+  donePercent: number
+  utilizationPercent: number
+}
 
 export type UtilizationTrend = {
   /** One entry per sprint; null where the member had neither capacity nor load. */
@@ -65,6 +71,7 @@ export function calculateAverages(
     planned: roundHalfUp(sumField('planned') / plans.length, 1),
     capacity: roundHalfUp(sumField('capacity') / plans.length, 1),
     donePercent: percentOf(sumField('done'), sumField('planned')),
+    utilizationPercent: utilizationOf(sumField('planned'), sumField('capacity')).percent,
   }
 }
 

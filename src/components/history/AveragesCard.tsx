@@ -6,7 +6,7 @@ import { useTables } from '@/hooks/useTables'
 import { useViewpoint } from '@/hooks/useViewpoint'
 import type { Unit } from '@/types/fields'
 import { calculateAverages, getRecentPlans } from '@/utils/history'
-import { unitSign } from '@/utils/words'
+import { percentText, unitSign } from '@/utils/words'
 import { HeroFigure } from './HeroFigure'
 
 /** The team's average velocity or, on Free, its average planned load. */
@@ -16,11 +16,11 @@ export function AveragesCard({ teamId, unit }: { teamId: string; unit: Unit }): 
   const plans = useTables((tables) => getRecentPlans(tables, { teamId, unit }, viewpoint))
   const averages = calculateAverages(plans, viewpoint)
   const label = isPro ? 'Average velocity' : 'Average planned load'
-  const workText = isPro ? 'estimated tasks' : 'planned load'
+  const workText = isPro ? 'estimates' : 'planned load'
   if (!averages)
     return <Hint>{`${label} appears once a sprint with ${workText} has finished.`}</Hint>
 
-  const { velocity, planned, capacity, donePercent } = averages
+  const { velocity, planned, capacity, donePercent, utilizationPercent } = averages
   const value = isPro ? velocity : planned
   const sprintsText = plans.length === 1 ? 'finished sprint' : `${plans.length} finished sprints`
   return (
@@ -29,8 +29,8 @@ export function AveragesCard({ teamId, unit }: { teamId: string; unit: Unit }): 
       <Stats
         figures={
           isPro
-            ? { Planned: planned, Capacity: capacity, 'Plan done': `${donePercent}%` }
-            : { Capacity: capacity }
+            ? { Planned: planned, Capacity: capacity, 'Plan done': percentText(donePercent) }
+            : { Capacity: capacity, Utilization: percentText(utilizationPercent) }
         }
       />
       <Hint>{`From the last ${sprintsText} with ${workText}.`}</Hint>

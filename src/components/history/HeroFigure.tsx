@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { Row } from '@/components/shared/Stack'
 import { useLayout } from '@/hooks/useLayout'
@@ -17,10 +17,18 @@ export function HeroFigure({ label, value, suffix, badge }: Props): ReactNode {
         </AppText>
         {badge}
       </Row>
-      <AppText type={cramped ? 'stat' : 'hero'}>
-        {value}
-        <AppText colour="muted">{` ${suffix}`}</AppText>
-      </AppText>
+      <Row
+        wrap
+        accessible
+        role="group"
+        aria-label={`${label}: ${value} ${suffix}`}
+        style={styles.valueRow}
+      >
+        <AppText type={cramped ? 'stat' : 'hero'}>{value}</AppText>
+        <AppText colour="muted">{suffix}</AppText>
+      </Row>
     </View>
   )
 }
+
+const styles = StyleSheet.create({ valueRow: { alignItems: 'baseline', rowGap: 0 } })

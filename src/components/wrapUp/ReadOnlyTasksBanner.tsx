@@ -13,10 +13,10 @@ export function ReadOnlyTasksBanner({ plan }: { plan: SprintPlan }): ReactNode {
   if (unfinishedCount === 0) return null
   return (
     <Banner
-      tone="info"
+      tone="caution"
       icon={Lock}
-      title={`${counted(unfinishedCount, 'unfinished task')} will stay in ${plan.sprint.name}`}
-      detail="Tasks are read-only without Pro."
+      title={`${counted(unfinishedCount, 'unfinished task')} will not move`}
+      detail="Tasks are read-only on Free."
       onPress={() => navigation.navigate('Paywall', { reason: 'tasks' })}
     />
   )

@@ -1,12 +1,15 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { memo, type Dispatch, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
 import { Hint, Problem } from '@/components/shared/Field'
+import { Icon } from '@/components/shared/Icon'
 import { AmountInput } from '@/components/shared/Input'
+import { Press } from '@/components/shared/Press'
 import { Row, Stack } from '@/components/shared/Stack'
-import { SPACE } from '@/constants/layout'
+import { RADIUS, SPACE } from '@/constants/layout'
 import { useLayout } from '@/hooks/useLayout'
+import { themedStyles } from '@/hooks/usePalette'
 import type { Unit } from '@/types/fields'
 import type { SprintPlan } from '@/types/plan'
 import type { Task } from '@/types/records'
@@ -16,6 +19,8 @@ import { DESTINATION_LABELS } from './destinationLabels'
 
 /** With less width than this for the title, at a text scale of 1, the controls wrap below it. */
 const MIN_TITLE_WIDTH = 130
+/** Fits the longest label, so that the controls of all rows align. */
+const MIN_PICKER_WIDTH = 100
 
 type Props = {
   plan: SprintPlan
@@ -33,7 +38,8 @@ type Props = {
 export const UnfinishedTaskRow = memo(function UnfinishedTaskRow(props: Props): ReactNode {
   const { plan, task, destination, unit, estimateText, errorMessage, dispatch } = props
   const { textScale } = useLayout()
-  const labels = DESTINATION_LABELS[destination]
+  const styles = useStyles()
+  const buttonLabel = DESTINATION_LABELS[destination].button
   const assignee = plan.roster.members.find(({ id }) => id === task.assigneeId)
   const details = [
     assignee?.name ?? 'Unassigned',
@@ -59,14 +65,16 @@ export const UnfinishedTaskRow = memo(function UnfinishedTaskRow(props: Props): 
               }
             />
           )}
-          <Button
-            label={labels.button}
-            name={`${labels.button}: ${task.title}`}
-            icon={labels.icon}
-            kind="secondary"
-            small
+          <Press
+            label={`${buttonLabel}: ${task.title}`}
             onPress={() => props.onOpenPicker(task.id)}
-          />
+            style={[styles.picker, { minWidth: MIN_PICKER_WIDTH * textScale }]}
+          >
+            <Row spread gap="xs">
+              <AppText type="strong">{buttonLabel}</AppText>
+              <Icon of={ChevronDown} size={16} colour="muted" />
+            </Row>
+          </Press>
         </Row>
       </Row>
       {errorMessage !== null && <Problem text={errorMessage} />}
@@ -74,7 +82,14 @@ export const UnfinishedTaskRow = memo(function UnfinishedTaskRow(props: Props): 
   )
 })
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   row: { paddingLeft: SPACE.lg, paddingRight: SPACE.md, paddingVertical: SPACE.md },
   title: { flexGrow: 1, flexShrink: 1 },
-})
+  picker: {
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: palette.outline,
+  },
+}))

@@ -21,7 +21,7 @@ type Props = { plan: SprintPlan; form: WrapUpForm }
 /** Sets the destination of the unfinished tasks, in bulk or per task. */
 export function UnfinishedTasksSection({ plan, form }: Props): ReactNode {
   const { resolvedTasks, dispatchTaskChoice: dispatch } = form
-  const { nextSprint } = form.wrapUp
+  const { nextSprint, carriedTasks } = form.wrapUp
   const { sprint } = plan
   const [pickerTaskId, setPickerTaskId] = useState<string | null>(null)
   if (resolvedTasks.length === 0) return null
@@ -64,7 +64,10 @@ export function UnfinishedTasksSection({ plan, form }: Props): ReactNode {
           />
         )}
       />
-      <Hint>{`Work that moves on still counts as not done in ${sprint.name}.`}</Hint>
+      <Hint>
+        {carriedTasks.length > 0 && 'Change a number to re-estimate a task. '}
+        {`Work that moves on still counts as not done in ${sprint.name}.`}
+      </Hint>
       {pickerItem && (
         <OptionSheet
           title="Unfinished task"
