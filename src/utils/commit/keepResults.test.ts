@@ -204,6 +204,12 @@ describe('no result is written', () => {
     expect(getWrittenCollections(commitEach([CHANGE_RATE]), ADD_CARLA)).toEqual(['members'])
   })
 
+  it('for the preview of a rate change', () => {
+    const preview = stageEdits(TABLES, [CHANGE_RATE], { ...AFTER_SPRINT, now: 0, isPreview: true })
+    expect(preview.entries.map((entry) => entry.collection)).toEqual(['teams'])
+    expect(preview.shifts.map((shift) => shift.sprint.id)).toEqual(['next', 'next'])
+  })
+
   it('for an empty past sprint', () => {
     const tables = tablesOf([aTeam(), aMember('Asha'), aSprint()])
     expect(getWrittenCollections(tables, ADD_CARLA)).toEqual(['members'])

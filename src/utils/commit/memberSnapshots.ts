@@ -53,14 +53,22 @@ function hasEnteredFigures({ capacity, capacitySource, load, plannedLoad }: Memb
 }
 
 /** A finished sprint without tasks or typed figures is assumed to be in the middle of a backfill. */
-function isBackfilling(plan: SprintPlan, today: IsoDate): boolean {
-  return !hasTasks(plan) && !getMemberLoads(plan, today).some(hasEnteredFigures)
+function isBackfilling(plan: SprintPlan): boolean {
+  return !hasTasks(plan) && plan.allocations.size === 0
+}
+
+/** Whether `plan` takes every figure from its snapshots, so that it ignores the calendar and rate. */
+export function hasCompleteSnapshots(plan: SprintPlan, today: IsoDate): boolean {
+  const snapshots = settledLines(plan, today)
+  const awaitsRate =
+    plan.sprint.calculated && snapshots.some((snapshot) => snapshot.calculatedCapacity === null)
+  return snapshots.length > 0 && !awaitsRate && !isBackfilling(plan)
 }
 
 /** Whether the roster differs between `before` and `after` in a way that changes their figures. */
 function isChangedByRoster(before: SprintPlan, after: SprintPlan, today: IsoDate): boolean {
   if (before.roster === after.roster) return false
-  if (!before.sprint.calculated && isBackfilling(before, today)) return false
+  if (!before.sprint.calculated && isBackfilling(before)) return false
   return !haveEqualFigures(takeSnapshots(before, today), takeSnapshots(after, today))
 }
 
@@ -73,7 +81,7 @@ function findStaleMemberIds(
 ): Set<string> {
   const calculationEnabled = !before.sprint.calculated && after.sprint.calculated
   const datesChanged = basisOf(before.sprint) !== basisOf(after.sprint)
-  const acceptsNewMembers = isBackfilling(after, today)
+  const acceptsNewMembers = isBackfilling(after)
   const previouslyAbsent = getMemberLoads(before, today).filter(isAbsent)
 
   const stalePeople = getMemberLoads(after, today).filter((person) => {

@@ -41,13 +41,7 @@ const diffRosters = weakMapMemoize((before: Roster, after: Roster): RosterDiff =
  * False when going from `before` to `after` cannot change any figure of `sprint`, as with a rename
  * or with time off on other dates. It saves recalculating every past sprint on such an edit.
  */
-export function canAffectSprint(
-  before: Roster | null,
-  after: Roster | null,
-  sprint: DateRange,
-): boolean {
-  if (before === after) return false
-  if (!before || !after) return true
+export function canAffectSprint(before: Roster, after: Roster, sprint: DateRange): boolean {
   const { scheduleChanged, changedRanges } = diffRosters(before, after)
   return (
     scheduleChanged ||
@@ -55,4 +49,9 @@ export function canAffectSprint(
       (range) => range.startDate <= sprint.endDate && sprint.startDate <= range.endDate,
     )
   )
+}
+
+export function hasRemovedMember(before: Roster, after: Roster): boolean {
+  const remainingIds = new Set(after.members.map((member) => member.id))
+  return before.members.some((member) => !remainingIds.has(member.id))
 }

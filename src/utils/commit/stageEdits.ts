@@ -2,7 +2,7 @@ import type { LoadShift, Refusal, Viewpoint } from '@/types/plan'
 import type { Edit, Tables } from '@/types/tables'
 import { putEntries } from '@/utils/tables'
 import { workloadOf } from '@/utils/workload'
-import { changedPlans, type PlanChange } from './changedPlans'
+import { findChangedPlans, type PlanChange } from './changedPlans'
 import { guard, refuse } from './guards'
 import { keepResults } from './keepResults'
 import { resolveEdits, type Resolved } from './resolveEdits'
@@ -22,6 +22,12 @@ export type Staged = Resolved & {
   shifts: LoadShift[]
 }
 
+type StageContext = Viewpoint & {
+  now: number
+  /** The result will not be saved, so a roster change need not snapshot the finished sprints. */
+  isPreview?: boolean
+}
+
 function shiftsIn(change: PlanChange, viewpoint: Viewpoint): LoadShift[] {
   const earlier = change.before ? workloadOf(change.before, viewpoint).people : []
   const byMember = new Map(earlier.map((person) => [person.member.id, person]))
@@ -36,7 +42,7 @@ function shiftsIn(change: PlanChange, viewpoint: Viewpoint): LoadShift[] {
 export function stageEdits(
   before: Tables,
   edits: readonly Edit[],
-  moment: Viewpoint & { now: number },
+  moment: StageContext,
   intent: Intent = 'edit',
 ): Staged | Refusal {
   const asked = resolveEdits(before, edits, moment.now)
@@ -47,7 +53,8 @@ export function stageEdits(
   if (intent !== 'restore') {
     const refusal = guard(before, edited, asked.value.entries, moment.isPro)
     if (refusal) return refusal
-    const changes = changedPlans(before, edited, asked.value.entries)
+    const scope = { today: moment.today, skipFinished: moment.isPreview ?? false }
+    const changes = findChangedPlans(before, edited, asked.value.entries, scope)
     resultEdits = keepResults(changes, edited, moment.today, intent === 'carry')
   }
   const kept = resolveEdits(edited, resultEdits, moment.now)
@@ -55,11 +62,15 @@ export function stageEdits(
 
   const tables = putEntries(edited, kept.value.entries)
   const entries = [...kept.value.entries, ...asked.value.entries]
+  const shiftedPlans = findChangedPlans(before, tables, entries, {
+    today: moment.today,
+    skipFinished: true,
+  })
   return {
     ok: true,
     tables,
     entries,
     inverse: [...asked.value.inverse, ...kept.value.inverse],
-    shifts: changedPlans(before, tables, entries).flatMap((change) => shiftsIn(change, moment)),
+    shifts: shiftedPlans.flatMap((change) => shiftsIn(change, moment)),
   }
 }
