@@ -29,6 +29,10 @@ service cloud.firestore {
       return value is number && value >= minimum && value <= maximum;
     }
 
+    function isFinite(value) {
+      return value is number && value - value == 0;
+    }
+
     function isDate(value) {
       return value is string && value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
@@ -105,7 +109,7 @@ service cloud.firestore {
         && isBetween(data.estimate, 0, 9999)
         && data.status in ['todo', 'inProgress', 'done']
         && (isNull(data, 'unit') || isUnit(data.unit))
-        && data.get('sortIndex', 0) is number
+        && isFinite(data.get('sortIndex', 0))
         && (isNull(data, 'doneOn') || isDate(data.doneOn))
         && (isNull(data, 'source') || isName(data.source))
         && (isNull(data, 'key') || isTitle(data.key));

@@ -8,9 +8,9 @@ function parseAddress(address: string): EmulatorAddresses['auth'] {
 
 /** The emulators that test/withEmulators.mjs started for this run. */
 export function getEmulatorAddresses(): EmulatorAddresses {
-  const projectId = process.env.GCLOUD_PROJECT as string | undefined
-  const auth = process.env.FIREBASE_AUTH_EMULATOR_HOST as string | undefined
-  const firestore = process.env.FIRESTORE_EMULATOR_HOST as string | undefined
+  const projectId = process.env.GCLOUD_PROJECT
+  const auth = process.env.FIREBASE_AUTH_EMULATOR_HOST
+  const firestore = process.env.FIRESTORE_EMULATOR_HOST
   if (!projectId || !auth || !firestore) {
     throw new Error('The emulator addresses are not set. Run this through test/withEmulators.mjs.')
   }

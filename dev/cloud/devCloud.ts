@@ -8,7 +8,7 @@ import {
   type EmulatorAddresses,
 } from './emulatorAddresses'
 
-const host = process.env.EXPO_PUBLIC_EMULATOR_HOST as string | undefined
+const host = process.env.EXPO_PUBLIC_EMULATOR_HOST
 
 /** The emulators that dev/start.mjs runs. */
 const DEFAULT_ADDRESSES: EmulatorAddresses = {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing'
-import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore'
+import { collection, doc, getDocs, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore'
 import { afterAll } from 'vitest'
+import { COLLECTIONS } from '@/types/records'
 
 // The SDK logs every denied write, and these tests cause hundreds.
 setLogLevel('silent')
@@ -26,7 +27,28 @@ export function createOwner() {
     accountPath,
     writeAccount: (fields) =>
       setDoc(doc(database, accountPath), { cleanupPending: true, closed: false, ...fields }),
-    writeRecord: (collection, record) =>
-      setDoc(doc(database, accountPath, collection, record.id), toDocument(record)),
+    writeRecord: (name, record) =>
+      setDoc(doc(database, accountPath, name, record.id), toDocument(record)),
   }
+}
+
+/** Runs `operation` with a database that bypasses the rules, as the Firebase console does. */
+export async function runAsAdmin(operation) {
+  let result
+  await environment.withSecurityRulesDisabled(async (context) => {
+    result = await operation(context.firestore())
+  })
+  return result
+}
+
+/** The data of every document in an account, by `collection/id`. */
+export function readAccountDocuments(uid) {
+  return runAsAdmin(async (database) => {
+    const documents = {}
+    for (const name of COLLECTIONS) {
+      const snapshot = await getDocs(collection(database, 'users', uid, name))
+      for (const document of snapshot.docs) documents[`${name}/${document.id}`] = document.data()
+    }
+    return documents
+  })
 }

@@ -63,7 +63,7 @@ export function createReplica(
       await storage.setItem(ERASING_KEY, JSON.stringify(link)).catch((error: unknown) => {
         crashReporter?.log(`Erasing without a marker: ${String(error)}`)
       })
-      if (keys.length > 0) await storage.multiRemove(keys)
+      await storage.multiRemove([...keys, LINK_KEY])
       await storage.setItem(LINK_KEY, JSON.stringify(link))
       await storage.multiRemove([ERASING_KEY])
     })

@@ -12,7 +12,19 @@ const WINDOW_SIZE = 50
 /** Keeps the upload out of the frame that renders the edit. */
 const PUSH_DELAY_MS = 50
 
+/** With the `u` flag, a complete pair is one code point and does not match. */
+const LONE_SURROGATE = /[\ud800-\udfff]/gu
+
 export type Push = { countDenied: () => number; stop: () => void }
+
+/** Firestore stores UTF-8, which cannot encode half of a surrogate pair, such as a truncated emoji. */
+function replaceLoneSurrogates(record: Stored): Stored {
+  const fields = Object.entries(record).map(([name, value]: [string, unknown]) => [
+    name,
+    typeof value === 'string' ? value.replace(LONE_SURROGATE, '\ufffd') : value,
+  ])
+  return Object.fromEntries(fields) as Stored
+}
 
 /** Uploads pending records, now and after each edit. */
 export function startPush(options: ReplicationOptions): Push {
@@ -31,7 +43,8 @@ export function startPush(options: ReplicationOptions): Push {
   }
 
   /** Returns the record that the server now holds, or null if it denied a write that is not stale. */
-  async function pushEntry({ collection, record }: Entry): Promise<Stored | null> {
+  async function pushEntry({ collection, record: localRecord }: Entry): Promise<Stored | null> {
+    const record = replaceLoneSurrogates(localRecord)
     if ((await connection.writeRecord(collection, record, epoch)) === 'accepted') return record
     const document = await connection.fetchDocument(collection, record.id)
     const parsed = document?.epoch === epoch ? parseDocument(collection, document) : null

@@ -1,0 +1,4 @@
+import { defineBackendContract } from '../sync/backendContract'
+import { createEmulatorClient } from './emulatorClient'
+
+defineBackendContract(createEmulatorClient)
