@@ -8,5 +8,5 @@ import { useViewpoint } from './useViewpoint'
 export function usePreview(edits: readonly Edit[], intent?: Intent): Staged | Refusal {
   const tables = useTables((all) => all)
   // Stamps play no part in a preview.
-  return stageEdits(tables, edits, { ...useViewpoint(), now: 0 }, intent)
+  return stageEdits(tables, edits, { ...useViewpoint(), now: 0, isPreview: true }, intent)
 }
