@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useMemo, useState, type ReactNode } from 'react'
 import { AppText } from '@/components/shared/AppText'
 import { Banner } from '@/components/shared/Banner'
@@ -10,10 +11,11 @@ import { Section } from '@/components/shared/Section'
 import { Sheet } from '@/components/shared/Sheet'
 import { Stack } from '@/components/shared/Stack'
 import { usePlanner } from '@/hooks/usePlanner'
+import { useSync } from '@/hooks/useSync'
 import { useTables } from '@/hooks/useTables'
 import type { Backup } from '@/utils/backup/backupFile'
 import { describeRestoreItems } from '@/utils/backup/describeRestore'
-import { planRestore, type RestoreItem } from '@/utils/backup/planRestore'
+import { mustWaitForSync, planRestore, type RestoreItem } from '@/utils/backup/planRestore'
 import { dateText } from '@/utils/dateText'
 
 function renderItems(items: readonly RestoreItem[]): ReactNode[] {
@@ -32,6 +34,7 @@ export function RestoreSheet({
 }): ReactNode {
   const { commit } = usePlanner()
   const tables = useTables((current) => current)
+  const syncStatus = useSync((state) => state.status.kind)
   const [shouldReplace, setShouldReplace] = useState(false)
   const { missing, missingEdits, different, replacementEdits } = useMemo(
     () => planRestore(tables, backup.records),
@@ -39,6 +42,7 @@ export function RestoreSheet({
   )
   const isReplacing = shouldReplace && different.length > 0
   const edits = isReplacing ? [...missingEdits, ...replacementEdits] : missingEdits
+  const isWaiting = mustWaitForSync(tables, missingEdits, syncStatus)
 
   function restoreBackup(): void {
     if (commit(edits, { intent: 'restore', undoable: 'Backup restored' }).ok) onClose()
@@ -51,7 +55,7 @@ export function RestoreSheet({
         label={isReplacing ? 'Restore and replace' : 'Restore'}
         kind={isReplacing ? 'danger' : 'primary'}
         grow
-        disabled={edits.length === 0}
+        disabled={edits.length === 0 || isWaiting}
         onPress={restoreBackup}
       />
     </>
@@ -62,11 +66,24 @@ export function RestoreSheet({
         <AppText type="cardTitle">{`Saved ${dateText(backup.createdOn, 'full')}`}</AppText>
         <Hint>Anything that you added since then stays.</Hint>
       </Stack>
+      {isWaiting && (
+        <Banner
+          tone="caution"
+          icon={RefreshCw}
+          title="Waiting for sync"
+          detail="Your account may hold newer versions of these. You can restore once this device is online and up to date."
+        />
+      )}
       {missing.length === 0 ? (
         <Banner tone="good" icon={CircleCheck} title="Nothing in this backup is missing here" />
       ) : (
         <Section title="Comes back">
           <RowCard>{renderItems(missing)}</RowCard>
+          {syncStatus === 'signedOut' && (
+            <Hint>
+              If these plans are also in your account, sign in first to keep its newer edits.
+            </Hint>
+          )}
         </Section>
       )}
       {different.length > 0 && (

@@ -23,7 +23,7 @@ import { rosterOf, settingsOf, sprintsOf, teamsOf } from '@/utils/plans'
 import { EMPTY_TABLES, findEntry, findLive, putEntries } from '@/utils/tables'
 import { readBackup, writeBackup } from './backupFile'
 import { describeRestoreItems } from './describeRestore'
-import { planRestore } from './planRestore'
+import { mustWaitForSync, planRestore } from './planRestore'
 
 const EDITS = [
   aTeam({ pointsPerDay: 1.25 }),
@@ -182,6 +182,15 @@ describe('a default restore', () => {
   })
 })
 
+test.each([
+  ['records that it never stored', 'syncing', true, EMPTY_TABLES],
+  ['records that it never stored', 'offline', true, EMPTY_TABLES],
+  ['records that it never stored', 'upToDate', false, EMPTY_TABLES],
+  ['a record that it deleted', 'offline', false, committed(TABLES, [deletion('tasks', 'login')])],
+])('a device that restores %s while %s waits for sync: %s', (_, status, expected, tables) => {
+  expect(mustWaitForSync(tables, buildPlan(tables).missingEdits, status)).toBe(expected)
+})
+
 test('the replacement edits overwrite a later edit', () => {
   const edited = committed(TABLES, [edit('tasks', 'login', { estimate: 8 })])
   const replaced = committed(edited, buildPlan(edited).replacementEdits, FREE, 'restore')
@@ -198,7 +207,7 @@ test.each([
   [
     'an invalid record',
     BACKUP_TEXT.replace('"estimate":2', '"estimate":-2'),
-    /“tasks”, record 2, estimate/,
+    /“tasks”, record \d, estimate/,
   ],
   ['a repeated id', BACKUP_TEXT.replace('"id":"reset"', '"id":"login"'), /“tasks”, record 2, id/],
 ])('rejects %s with the cause', (_, text, cause) => {

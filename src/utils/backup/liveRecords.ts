@@ -58,11 +58,11 @@ export function resolveLiveRecord<C extends Collection>(
   return record && APPLY_CASCADE[collection](tables, record)
 }
 
-/** Returns every live record, ordered by id. The result does not depend on any deleted record. */
+/** Returns every live record. The result does not depend on any deleted record. */
 export function listLiveRecords(tables: Tables): RecordLists {
   const lists = COLLECTIONS.map((collection) => {
     const ids = allEntries(tables, collection).map(({ record }) => record.id)
-    return [collection, ids.sort().flatMap((id) => resolveLiveRecord(tables, collection, id) ?? [])]
+    return [collection, ids.flatMap((id) => resolveLiveRecord(tables, collection, id) ?? [])]
   })
   return Object.fromEntries(lists) as RecordLists
 }

@@ -1,3 +1,4 @@
+import type { SyncStatus } from '@/types/cloud'
 import {
   COLLECTIONS,
   DEFAULT_SETTINGS,
@@ -7,7 +8,7 @@ import {
 } from '@/types/records'
 import type { Edit, Tables } from '@/types/tables'
 import { edit } from '@/utils/edits/recordEdits'
-import { putEntries } from '@/utils/tables'
+import { findEntry, putEntries } from '@/utils/tables'
 import { resolveLiveRecord, type RecordLists } from './liveRecords'
 
 type AnyRecord = Records[Collection]
@@ -23,6 +24,14 @@ export type RestorePlan = {
   different: RestoreItem[]
   replacementEdits: Edit[]
 }
+
+/** The statuses in which the account may hold records that this device has not received. */
+const UNSYNCED_STATUSES: readonly SyncStatus['kind'][] = [
+  'starting',
+  'syncing',
+  'offline',
+  'failed',
+]
 
 function hasFields(record: AnyRecord, expected: object): boolean {
   const actual: Record<string, unknown> = record
@@ -75,4 +84,19 @@ export function planRestore(tables: Tables, records: RecordLists): RestorePlan {
     )
   }
   return { missing, missingEdits, different, replacementEdits: different.map(buildEdit) }
+}
+
+/**
+ * Whether the restore has to wait for sync. A record that this device has never stored may be in the
+ * account with newer values, which a freshly stamped copy from the backup would overwrite.
+ */
+export function mustWaitForSync(
+  tables: Tables,
+  edits: readonly Edit[],
+  status: SyncStatus['kind'],
+): boolean {
+  return (
+    UNSYNCED_STATUSES.includes(status) &&
+    edits.some(({ collection, id }) => findEntry(tables, collection, id) === null)
+  )
 }
