@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText'
 import { Button, IconButton } from '@/components/shared/Button'
 import { Page, PageScroll } from '@/components/shared/Page'
 import { Stack } from '@/components/shared/Stack'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { ImportAction } from './importState'
 
 export type StepProps = { dispatch: Dispatch<ImportAction> }
@@ -26,6 +27,7 @@ export function StepQuestion({ question, explanation }: QuestionProps): ReactNod
 
 /** A step after the first. Its Back button and Android's back button return to the previous step. */
 export function StepPage({ dispatch, ...page }: PageProps & { footer: ReactNode }): ReactNode {
+  useAnnouncement(page.title)
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return

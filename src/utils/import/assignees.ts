@@ -4,12 +4,11 @@ import { cleanText, removeFormulaGuard, truncateText } from './text'
 import type { Source } from './types'
 
 const NAME_SEPARATOR = /[,;/&+]\s+|[,;/]| and /
-const NAME_WITH_ADDRESS = /[,;]?([^<>]*)<([^<>]*)>/g
+const NAME_WITH_ADDRESS = /[,;]?([^<>]*)<([^<>]*)>/gy
 const MAX_CELL_LENGTH = 2000
 
 /** Returns the names in a list such as "Rao, Asha <a@example.com>; Ben <b@example.com>". */
 export function parseAddressList(text: string): string[] {
-  if (!text.includes('>')) return []
   return Array.from(
     text.matchAll(NAME_WITH_ADDRESS),
     ([, name = '', address = '']) => name.trim().replace(/^"(.*)"$/, '$1') || address,

@@ -5,7 +5,6 @@ import type { ReadResult, Row } from './types'
 const DELIMITERS = ['\t', ';', ',', '|', '; ', ', ', '\t ']
 const SAMPLE_LENGTH = 200_000
 const SAMPLE_ROW_COUNT = 30
-const QUOTED_LINE = /^"((?:[^"]|"")*)"$/
 const MARKDOWN_RULE_CELL = /^(:?-+:?)?$/
 
 export type HeaderMatch = { delimiter: string; header: Row }
@@ -22,12 +21,19 @@ export function normalizeInput(text: string): string {
     .replace(/^"?sep=."?(?=\n)/i, '')
 }
 
-/** Returns up to `limit` non-empty lines as one-cell rows. Only a wholly quoted line is unquoted. */
+/** Unquotes a line that is exactly one quoted cell, and returns any other line as it is. */
+function unquoteLine(line: string): string {
+  if (!line.startsWith('"')) return line
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter: '\t' })
+  const [cell, extraCell] = data[0] ?? []
+  return errors.length === 0 && cell !== undefined && extraCell === undefined ? cell.trim() : line
+}
+
+/** Returns up to `limit` non-empty lines as one-cell rows. */
 export function splitLines(text: string, limit: number): Row[] {
   const rows: Row[] = []
   for (const [index, line] of text.split('\n').entries()) {
-    const trimmed = line.trim()
-    const cell = QUOTED_LINE.exec(trimmed)?.[1]?.replaceAll('""', '"').trim() ?? trimmed
+    const cell = unquoteLine(line.trim())
     if (cell !== '') rows.push({ number: index + 1, cells: [cell] })
     if (rows.length >= limit) break
   }
@@ -129,4 +135,22 @@ export function getCell(row: Row, columns: readonly number[]): string {
 /** Returns the non-empty cells of one column. */
 export function getColumnCells(rows: readonly Row[], column: number): string[] {
   return rows.map(({ cells }) => cells[column] ?? '').filter((cell) => cell !== '')
+}
+
+export function countFilledCells({ cells }: Row): number {
+  return cells.filter((cell) => cell !== '').length
+}
+
+/**
+ * Counts the rows above a table without a header that are not data: one line that a blank row
+ * separates from the table, or comment lines that start with "#".
+ */
+export function countCaptionRows(rows: readonly Row[]): number {
+  const count = rows.findIndex((row) => countFilledCells(row) > 1)
+  const [lastCaption, firstRow, secondRow] = [rows[count - 1], rows[count], rows[count + 1]]
+  if (!lastCaption || !firstRow) return 0
+  if (rows.slice(0, count).every(({ cells }) => cells[0]?.startsWith('# '))) return count
+  const isSeparated = firstRow.number > lastCaption.number + 1
+  const isDoubleSpaced = secondRow !== undefined && secondRow.number > firstRow.number + 1
+  return count === 1 && isSeparated && !isDoubleSpaced ? 1 : 0
 }

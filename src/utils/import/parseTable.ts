@@ -1,4 +1,12 @@
-import { findHeader, normalizeInput, parseRows, sampleLines, splitLines } from './delimited'
+import {
+  countCaptionRows,
+  countFilledCells,
+  findHeader,
+  normalizeInput,
+  parseRows,
+  sampleLines,
+  splitLines,
+} from './delimited'
 import { classifyEstimateHeader } from './estimateColumns'
 import { isBlankCell, isQuantity } from './estimates'
 import { normalizeTerm, removeListMarker } from './text'
@@ -29,10 +37,6 @@ function identifyField(cell: string): Field | null {
 function isStatusValue(cell: string): boolean {
   const term = normalizeTerm(cell)
   return STATUS_TERMS.has(term) && !FIELD_HEADERS.completed.includes(term)
-}
-
-function countFilledCells({ cells }: Row): number {
-  return cells.filter((cell) => cell !== '').length
 }
 
 /** Scores a row by the number of distinct fields that its cells name. */
@@ -71,15 +75,6 @@ function parseListItem({ number, cells: [line = ''] }: Row): Row {
   const title = item.replace(CHECKBOX, '')
   const isTicked = CHECKBOX.exec(item)?.[1]?.toLowerCase() === 'x'
   return { number, cells: isTicked ? [title, '', '', 'Done'] : [title] }
-}
-
-/** A caption is one-cell rows above a table of wider rows, set off by a blank row or by "#". */
-function countCaptionRows(rows: readonly Row[]): number {
-  const count = rows.findIndex((row) => countFilledCells(row) > 1)
-  const lastCaption = rows[count - 1]
-  if (!lastCaption || rows.slice(count).some(({ cells }) => cells.length === 1)) return 0
-  const isSetOff = rows[count]?.number !== lastCaption.number + 1
-  return isSetOff || lastCaption.cells[0]?.startsWith('# ') ? count : 0
 }
 
 function rejectInput(message: string): ReadFailure {

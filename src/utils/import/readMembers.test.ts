@@ -26,6 +26,10 @@ test.each([
   })
 })
 
+test('a heading above pasted cells is not a name', () => {
+  expect(readNames('Our team\n\nAsha\tBackend\nBen\tiOS')).toEqual(['Asha', 'Ben'])
+})
+
 test('a role may contain a comma', () => {
   expect(readMembers('Asha (Lead, Payments)', []).value.members).toEqual([
     { name: 'Asha', role: 'Lead, Payments' },

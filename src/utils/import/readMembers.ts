@@ -3,6 +3,7 @@ import { nameSchema, roleSchema } from '@/types/fields'
 import { parseWith, problemOf } from '@/utils/validate'
 import { parseAddressList } from './assignees'
 import {
+  countCaptionRows,
   findHeader,
   getCell,
   getCells,
@@ -15,12 +16,13 @@ import { isBlankCell, isQuantity } from './estimates'
 import { cleanText, indexTerms, normalizeTerm, removeFormulaGuard, removeListMarker } from './text'
 import type { ReadResult, Row, SkippedRow } from './types'
 
-export const MAX_PASTED_MEMBERS = 500
+const MAX_PASTED_MEMBERS = 500
+const MAX_TEXT_LENGTH = 200_000
 
 export type PastedMember = { name: string; role: string }
 export type MemberReading = { members: PastedMember[]; skipped: SkippedRow[] }
 
-type Entry = PastedMember & { row: number }
+type Entry = PastedMember & { row: number; isCaption?: boolean }
 type MemberField = 'name' | 'firstName' | 'lastName' | 'role'
 
 const MEMBER_HEADERS = indexTerms<MemberField>({
@@ -29,8 +31,9 @@ const MEMBER_HEADERS = indexTerms<MemberField>({
   lastName: 'Last Name, Family Name, Surname, Apellido, Apellidos, Sobrenome, Nachname',
   role: 'Role, Roles, Job Title, Title, Position, Rol, Puesto, Cargo, Função, Poste, Rolle',
 })
-const EMAIL_ADDRESS = /^\S+@\S+\.\S+$/
-const ROLE_SUFFIX = /^(.+?)(?: [-–—] (.+)|: (.+)| ?\((.+)\))$/
+const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+$/
+const RECIPIENT_LIST_END = />[,;]?$/
+const ROLE_SUFFIX = /^(.{1,100}?)(?: [-–—] (.+)|: (.+)| ?\((.+)\))$/
 
 function findColumns({ cells }: Row, field: MemberField): number[] {
   return [...cells.keys()].filter(
@@ -69,35 +72,43 @@ function parseEntry(cells: readonly string[], row: number): Entry {
   }
 }
 
-function parseLine(line: string, row: number, isOnlyLine: boolean): Entry[] {
-  const addressed = parseAddressList(line)
-  if (addressed.length > 0 && />[,;]?$/.test(line))
-    return addressed.map((name) => ({ row, name, role: '' }))
+/** Splits a line at its delimiter. A comma inside a role, as in "Asha (Lead, Web)", is not one. */
+function splitLine(line: string): readonly string[] {
+  const delimiter = ['\t', ';', '|'].find((candidate) => line.includes(candidate)) ?? ','
+  const nameBeforeRole = ROLE_SUFFIX.exec(line)?.[1]
+  if (delimiter === ',' && nameBeforeRole?.includes(',') === false) return [line]
+  // The parser recognizes an opening quote only directly after the delimiter.
+  return sampleLines(line.replaceAll(`${delimiter} "`, `${delimiter}"`), delimiter)[0] ?? []
+}
 
-  const delimiter = ['\t', ';', '|', ','].find((candidate) => line.includes(candidate)) ?? ','
-  const roleStart = line.search(/ [-–—] |: |\(/)
-  const isDelimiterInRole = roleStart >= 0 && roleStart < line.indexOf(delimiter)
-  const [cells = []] = sampleLines(line.replace(/([,;\t]) +"/g, '$1"'), delimiter)
-  const names = cells.filter((cell) => cell !== '' && !EMAIL_ADDRESS.test(cell))
+function parseLine(line: string, row: number, isOnlyLine: boolean): Entry[] {
+  const recipients = RECIPIENT_LIST_END.test(line) ? parseAddressList(line) : []
+  if (recipients.length > 0) return recipients.map((name) => ({ row, name, role: '' }))
+
+  const cells = splitLine(line)
+  const names = cells.filter(
+    (cell) => cell !== '' && !EMAIL_ADDRESS.test(cell) && !isQuantity(cell),
+  )
   if (isOnlyLine && names.length > 2) return names.map((cell) => parseEntry([cell], row))
-  if (cells.length === 0) return []
-  return [
-    parseEntry(
-      isDelimiterInRole && delimiter === ',' && !line.includes('),') ? [line] : cells,
-      row,
-    ),
-  ]
+  return cells.length > 0 ? [parseEntry(cells, row)] : []
+}
+
+function parseHeaderlessList(text: string): Entry[] {
+  const lines = splitLines(text, MAX_PASTED_MEMBERS + 1).map(({ number, cells: [cell = ''] }) => {
+    const line = removeListMarker(cell)
+    return { number, line, cells: line.split('\t') }
+  })
+  const captionCount = countCaptionRows(lines)
+  return lines.flatMap(({ number, line }, index) =>
+    index < captionCount
+      ? { row: number, name: line, role: '', isCaption: true }
+      : parseLine(line, number, lines.length === 1),
+  )
 }
 
 function parseEntries(text: string): ReadResult<Entry[]> {
   const match = findHeader(text, scoreHeader)
-  if (!match) {
-    const lines = splitLines(text, MAX_PASTED_MEMBERS + 1)
-    const entries = lines.flatMap(({ number, cells: [line = ''] }) =>
-      parseLine(removeListMarker(line), number, lines.length === 1),
-    )
-    return { ok: true, value: entries }
-  }
+  if (!match) return { ok: true, value: parseHeaderlessList(text) }
 
   const { header, delimiter } = match
   const rows = parseRows(text, delimiter, header.number + MAX_PASTED_MEMBERS + 1)
@@ -119,11 +130,14 @@ export function readMembers(
   text: string,
   existingNames: readonly string[],
 ): ReadResult<MemberReading> {
+  const overLimit = {
+    ok: false,
+    message: `Paste at most ${MAX_PASTED_MEMBERS} names at a time.`,
+  } as const
+  if (text.length > MAX_TEXT_LENGTH) return overLimit
   const entries = parseEntries(normalizeInput(text))
   if (!entries.ok) return entries
-  if (entries.value.length > MAX_PASTED_MEMBERS) {
-    return { ok: false, message: `Paste at most ${MAX_PASTED_MEMBERS} names at a time.` }
-  }
+  if (entries.value.length > MAX_PASTED_MEMBERS) return overLimit
 
   const duplicateReasons = new Map(
     existingNames.map((name) => [cleanText(name).toLowerCase(), 'Already on the team']),
@@ -133,6 +147,7 @@ export function readMembers(
     const name = cleanText(removeFormulaGuard(entry.name))
     const role = isBlankCell(entry.role) ? DEFAULT_ROLE : cleanText(removeFormulaGuard(entry.role))
     const reason =
+      (entry.isCaption ? 'A heading above the list' : null) ??
       problemOf(parseWith(nameSchema, name)) ??
       problemOf(parseWith(roleSchema, role)) ??
       duplicateReasons.get(name.toLowerCase())

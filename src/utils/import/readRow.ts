@@ -17,8 +17,11 @@ export type ReadOptions = ColumnMapping & {
 
 export type RowReading = { task: ImportedTask; status: RowStatus; skipReason: string | null }
 
+const MAX_TOTAL_LABEL_LENGTH = 40
+
 /** Matches "Total", "Sprint 4 total" and "Total hours", but not "Total price is wrong". */
 function isTotalLabel(cell: string): boolean {
+  if (cell.length > MAX_TOTAL_LABEL_LENGTH) return false
   const words = normalizeTerm(cell).split(' ')
   const isQualifier = (word: string): boolean =>
     TOTAL_QUALIFIERS.has(word) || UNIT_TERMS.has(word) || isQuantity(word)
