@@ -53,8 +53,10 @@ export function getColumnName(table: TaskTable, index: number): string {
 function detectPositionalColumns(table: TaskTable): Columns {
   const filled = listFilledColumns(table)
   const first = filled[0] ?? 0
-  const hasKey = testColumn(table, first, isTicketKey) && testColumn(table, first + 1, isFreeText)
-  const title = hasKey ? first + 1 : first
+  const isTitleSecond =
+    !testColumn(table, first, isFreeText) && testColumn(table, first + 1, isFreeText)
+  const title = isTitleSecond ? first + 1 : first
+  const hasKey = isTitleSecond && testColumn(table, first, isTicketKey)
   const isSwapped =
     !testColumn(table, title + 1, isQuantity) && testColumn(table, title + 2, isQuantity)
   return {

@@ -4,7 +4,7 @@ import type { ReadResult, Row } from './types'
 /** Tab is first because it wins ties, and it leaves the commas in a one-column file alone. */
 const DELIMITERS = ['\t', ';', ',', '|', '; ', ', ', '\t ']
 const SAMPLE_LENGTH = 200_000
-const SAMPLE_ROW_COUNT = 30
+export const SAMPLE_ROW_COUNT = 30
 const MARKDOWN_RULE_CELL = /^(:?-+:?)?$/
 
 export type HeaderMatch = { delimiter: string; header: Row }

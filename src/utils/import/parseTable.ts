@@ -4,6 +4,7 @@ import {
   findHeader,
   normalizeInput,
   parseRows,
+  SAMPLE_ROW_COUNT,
   sampleLines,
   splitLines,
 } from './delimited'
@@ -54,19 +55,30 @@ function scoreHeader(row: Row, index: number, rows: readonly Row[]): number {
   return canHoldTitle && !hasData && (isBelowCaptions || isBelowSpacedCaption) ? 1 : 0
 }
 
-/** Titles contain commas too, so a delimiter other than tab needs estimates in the second column. */
+function hasEstimateColumn(text: string, delimiter: string): boolean {
+  const lines = sampleLines(text, delimiter)
+  const estimated = lines.filter(
+    ([, estimate]) => estimate !== undefined && (isQuantity(estimate) || isBlankCell(estimate)),
+  )
+  return estimated.length > lines.length / 2
+}
+
+/** An export has rows of one width and, unlike prose, no space after its first delimiter. */
+function hasUniformColumns(text: string, delimiter: string): boolean {
+  const firstIndex = text.indexOf(delimiter)
+  if (firstIndex < 0 || text[firstIndex + 1] === ' ') return false
+  const sample = parseRows(text, delimiter, SAMPLE_ROW_COUNT)
+  const widths = sample.ok ? sample.value.map(({ cells }) => cells.length) : []
+  return widths.length > 1 && widths.every((width) => width > 1 && width === widths[0])
+}
+
+/** Returns null for a list of titles, whose commas and semicolons are part of the titles. */
 function findHeaderlessDelimiter(text: string): string | null {
   const tabbedLines = sampleLines(text, '\t').map((cells) => removeListMarker(cells.join('\t')))
   if (tabbedLines.some((line) => line.trimStart().includes('\t'))) return '\t'
-
-  const delimiter = [';', ',', '|'].find((candidate) => {
-    const lines = sampleLines(text, candidate)
-    const estimated = lines.filter(
-      ([, estimate]) => estimate !== undefined && (isQuantity(estimate) || isBlankCell(estimate)),
-    )
-    return estimated.length > lines.length / 2
-  })
-  return delimiter ?? null
+  const isDelimiter = (candidate: string): boolean =>
+    hasEstimateColumn(text, candidate) || hasUniformColumns(text, candidate)
+  return [';', ',', '|'].find(isDelimiter) ?? null
 }
 
 /** Removes a bullet or number, and turns a ticked Markdown checkbox into a status cell. */

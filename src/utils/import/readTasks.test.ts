@@ -168,6 +168,14 @@ describe('input without a header', () => {
     ])
   })
 
+  test('a CSV whose headers are all unknown is still split into columns', () => {
+    expect(readTitles('Nro,Tehtävä,Tekijä\n1,Haku,Aino\n2,Kassa,Eero')).toEqual([
+      'Tehtävä',
+      'Haku',
+      'Kassa',
+    ])
+  })
+
   test('a pasted cell may start with an unescaped quote', () => {
     expect(readTitles('"Pay" button\t3\nLogin\t2')).toEqual(['"Pay" button', 'Login'])
   })

@@ -266,6 +266,14 @@ describe('the planner can', () => {
   })
 })
 
+test('a chosen status column takes precedence over the status category', () => {
+  const text = 'Summary,Status,Status Category,Board\nLogin,Open,To Do,Doing'
+  const actions = [{ type: 'setColumn', field: 'status', index: 3 }]
+  expect(getTasks(runImport(buildTables(), text, { actions }))).toMatchObject([
+    { status: 'inProgress' },
+  ])
+})
+
 test('the backlog takes the unit of the file when it has none in the default unit', () => {
   expect(
     getTasks(runImport(buildTables(), 'Task,Hours\nLogin,6', { sprintId: null }), null),

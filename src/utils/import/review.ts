@@ -58,11 +58,14 @@ function applyColumnOverrides(
   const chosen = Object.entries(overrides.columns).map(
     ([field, index]) => [field, index === null ? [] : [index]] as const,
   )
-  const { estimate } = overrides.columns
+  const { estimate, status } = overrides.columns
+  // A status column that the planner chose decides alone.
+  const supersededColumns =
+    status === undefined ? null : { statusCategory: [], started: [], completed: [] }
   const inferredUnit =
     typeof estimate === 'number' ? inferEstimateUnit(table, estimate, unit) : detected.estimateUnit
   return {
-    columns: { ...detected.columns, ...Object.fromEntries(chosen) },
+    columns: { ...detected.columns, ...supersededColumns, ...Object.fromEntries(chosen) },
     estimateUnit: overrides.estimateUnit ?? inferredUnit,
   }
 }
