@@ -1,10 +1,20 @@
 import fc from 'fast-check'
 import { INITIAL_IMPORT_STATE, reduceImport } from '@/screens/import/importState'
 import { buildSelection } from '@/screens/import/reviewSections'
+import { tasksIn } from '@/utils/backlog'
 import { buildImportEdits } from '@/utils/import/importEdits'
 import { parseTable } from '@/utils/import/parseTable'
 import { buildReview } from '@/utils/import/review'
-import { committed, TODAY } from './builders'
+import { aMember, aSprint, aTask, aTeam, committed, tablesOf, TODAY } from './builders'
+
+export const TEAM = [aTeam(), aMember('Asha'), aMember('Ben'), aSprint()]
+
+export const buildTables = (...edits) => tablesOf([...TEAM, ...edits])
+export const formatJira = (...rows) =>
+  ['Issue key,Summary,Story Points,Assignee,Status,Sprint', ...rows].join('\n')
+export const buildTicket = (key, title, estimate, fields = {}) =>
+  aTask(title, estimate, { id: key, source: 'Jira', key, unit: 'points', ...fields })
+export const getTasks = ({ tables }, sprintId = 'sprint') => tasksIn(tables, sprintId)
 
 /** Runs the import wizard on `text` without its screens. `actions` are the planner's choices. */
 export function runImport(tables, text, { sprintId = 'sprint', actions = [] } = {}) {

@@ -24,8 +24,8 @@ A-4,Audit,Story,1,,,S2`
 // The viewport is tall enough for the virtualized review to render every kind of row.
 test.use({ viewport: { width: 320, height: 2400 }, reducedMotion: 'reduce' })
 
-async function expectAccessibleView({ page }, landmark) {
-  await expect(landmark).toBeInViewport()
+async function expectAccessibleView({ page }, readyLocator) {
+  await expect(readyLocator).toBeInViewport()
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme })
     await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme)

@@ -3,7 +3,7 @@ import Papa from 'papaparse'
 const ASSIGNEES = ['Asha Rao', 'Ben Okafor', 'Carla Diaz', 'Dmitri Volkov']
 const POINTS = [1, 2, 3, 5]
 
-/** Tickets PAY-1 to PAY-`count`, dealt in turn to four people who each always have one estimate. */
+/** Tickets PAY-1 to PAY-`count`, assigned round-robin to four people with a fixed estimate each. */
 export function buildTickets(count) {
   return Array.from({ length: count }, (_, index) => ({
     Summary: `Ticket ${index + 1}`,

@@ -25,7 +25,7 @@ type ListEntry = { key: string; section: ReviewSection; item: ReviewItem | null 
 
 type Props = StepProps & { review: ImportReview; state: ImportState; header: ReactNode }
 
-const SELECTABLE_SECTIONS: readonly SectionName[] = ['new', 'changed', 'departed']
+const SELECTABLE_SECTIONS: readonly SectionName[] = ['new', 'changed', 'stale']
 
 function flattenSections(sections: readonly ReviewSection[]): ListEntry[] {
   return sections.flatMap((section) => [
@@ -47,7 +47,7 @@ export function ReviewList({ review, state, header, dispatch }: Props): ReactNod
   )
 
   function isItemSelected(item: ReviewItem): boolean {
-    if (item.kind === 'departed') return state.removedTaskIds.has(item.departed.task.id)
+    if (item.kind === 'stale') return state.removedTaskIds.has(item.stale.task.id)
     return item.kind === 'change' && isChangeSelected(item.change, state.rowSelection, sprintId)
   }
 
@@ -55,9 +55,9 @@ export function ReviewList({ review, state, header, dispatch }: Props): ReactNod
     const rowNumbers = items.flatMap((item) =>
       item.kind === 'change' ? item.change.imported.row : [],
     )
-    const taskIds = items.flatMap((item) => (item.kind === 'departed' ? item.departed.task.id : []))
+    const taskIds = items.flatMap((item) => (item.kind === 'stale' ? item.stale.task.id : []))
     if (rowNumbers.length > 0) dispatch({ type: 'selectRows', rowNumbers, isSelected })
-    if (taskIds.length > 0) dispatch({ type: 'selectDeparted', taskIds, isSelected })
+    if (taskIds.length > 0) dispatch({ type: 'selectStaleTasks', taskIds, isSelected })
   }
 
   function renderHeading({ name, title, items }: ReviewSection): ReactElement {
@@ -74,7 +74,7 @@ export function ReviewList({ review, state, header, dispatch }: Props): ReactNod
     return (
       <View style={toggle ? styles.headingWithToggle : styles.heading}>
         <Section title={`${title} · ${items.length}`} actions={toggle} />
-        {name === 'departed' && (
+        {name === 'stale' && (
           <Hint>{`These stay unless you tick them to ${sprintId === null ? 'delete them' : 'move them to the backlog'}.`}</Hint>
         )}
       </View>
@@ -92,7 +92,7 @@ export function ReviewList({ review, state, header, dispatch }: Props): ReactNod
       const { row, title, reason } = item.skipped
       return <ReviewRow title={title || 'Untitled'} summary={reason} figure={`Row ${row}`} />
     }
-    const { task, reason } = item.departed
+    const { task, reason } = item.stale
     return (
       <ReviewRow
         title={task.title}

@@ -23,7 +23,7 @@ export type ImportState = {
   overrides: ImportOverrides
   /** The checkboxes that the planner has toggled, by row number. */
   rowSelection: ReadonlyMap<number, boolean>
-  /** The departed tasks to take out of the target. */
+  /** The stale tasks to take out of the target. */
   removedTaskIds: ReadonlySet<string>
   /** Back was pressed in a review that holds choices. */
   isConfirmingDiscard: boolean
@@ -42,7 +42,7 @@ export type ImportAction =
   | { type: 'mapStatus'; text: string; mapping: StatusMapping }
   | { type: 'mapPeople'; choices: ReadonlyMap<string, PersonChoice> }
   | { type: 'selectRows'; rowNumbers: readonly number[]; isSelected: boolean }
-  | { type: 'selectDeparted'; taskIds: readonly string[]; isSelected: boolean }
+  | { type: 'selectStaleTasks'; taskIds: readonly string[]; isSelected: boolean }
 
 export const INITIAL_IMPORT_STATE: ImportState = {
   step: 'source',
@@ -113,7 +113,7 @@ export function reduceImport(state: ImportState, action: ImportAction): ImportSt
       const toggled = action.rowNumbers.map((number) => [number, action.isSelected] as const)
       return { ...state, rowSelection: new Map([...state.rowSelection, ...toggled]) }
     }
-    case 'selectDeparted': {
+    case 'selectStaleTasks': {
       const removedTaskIds = new Set(state.removedTaskIds)
       for (const id of action.taskIds) {
         if (action.isSelected) removedTaskIds.add(id)

@@ -1,4 +1,4 @@
-import type { DepartedTask, TaskChange } from '@/utils/import/compareTasks'
+import type { StaleTask, TaskChange } from '@/utils/import/compareTasks'
 import { isRetitled, listWarnings } from '@/utils/import/describeChange'
 import type { ImportSelection } from '@/utils/import/importEdits'
 import { listNewAssignees } from '@/utils/import/people'
@@ -8,11 +8,11 @@ import { groupBy } from '@/utils/lists'
 import { counted } from '@/utils/words'
 import { isChangeSelected, type ImportState } from './importState'
 
-export type SectionName = 'warnings' | 'changed' | 'departed' | 'new' | 'skipped' | 'unchanged'
+export type SectionName = 'warnings' | 'changed' | 'stale' | 'new' | 'skipped' | 'unchanged'
 
 export type ReviewItem = { key: string } & (
   | { kind: 'change'; change: TaskChange }
-  | { kind: 'departed'; departed: DepartedTask }
+  | { kind: 'stale'; stale: StaleTask }
   | { kind: 'skipped'; skipped: SkippedRow }
 )
 
@@ -46,12 +46,12 @@ export function buildSections(review: ImportReview): ReviewSection[] {
     { name: 'changed', title: 'Changed', items: changed.map(toChangeItem) },
     { name: 'new', title: 'New', items: getChanges('new').map(toChangeItem) },
     {
-      name: 'departed',
+      name: 'stale',
       title: 'Left the file',
-      items: review.departed.map((departed) => ({
-        key: departed.task.id,
-        kind: 'departed',
-        departed,
+      items: review.stale.map((stale) => ({
+        key: stale.task.id,
+        kind: 'stale',
+        stale,
       })),
     },
     { name: 'warnings', title: 'To check', items: withWarnings.map(toChangeItem) },
@@ -80,9 +80,7 @@ export function buildSelection(
     changes: review.changes
       .filter(({ kind }) => kind === 'new' || kind === 'changed')
       .filter((change) => isChangeSelected(change, rowSelection, sprintId)),
-    removedTasks: review.departed
-      .map(({ task }) => task)
-      .filter(({ id }) => removedTaskIds.has(id)),
+    removedTasks: review.stale.map(({ task }) => task).filter(({ id }) => removedTaskIds.has(id)),
     newAssignees: listNewAssignees(review.people),
   }
 }

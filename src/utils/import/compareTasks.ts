@@ -25,9 +25,9 @@ export type TaskChange = {
 }
 
 /** A task from an earlier import that the selected rows no longer include. */
-export type DepartedTask = { task: Task; reason: string }
+export type StaleTask = { task: Task; reason: string }
 
-export type Comparison = { changes: TaskChange[]; departed: DepartedTask[] }
+export type Comparison = { changes: TaskChange[]; stale: StaleTask[] }
 
 export type ComparisonInput = {
   /** Null for the backlog. */
@@ -102,7 +102,7 @@ function indexSprintNames(tables: Tables): Map<string | null, string> {
   return names
 }
 
-function listDeparted(unmatched: readonly Task[], { tasks, skipped }: TaskReading): DepartedTask[] {
+function listStaleTasks(unmatched: readonly Task[], { tasks, skipped }: TaskReading): StaleTask[] {
   const sources = new Set(tasks.map(({ source }) => source))
   const reasonsByKey = new Map([
     ...skipped.map(({ key, reason }) => [key, reason] as const),
@@ -154,5 +154,5 @@ export function compareTasks(tables: Tables, input: ComparisonInput): Comparison
 
   const matchedTasks = new Set(matches.values())
   const unmatched = targetTasks.filter((task) => !matchedTasks.has(task))
-  return { changes, departed: listDeparted(unmatched, reading) }
+  return { changes, stale: listStaleTasks(unmatched, reading) }
 }

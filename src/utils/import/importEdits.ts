@@ -15,7 +15,7 @@ export type ImportSelection = {
   /** Null for the backlog. */
   sprintId: string | null
   changes: readonly TaskChange[]
-  /** Departed tasks to move from the sprint to the backlog, or to delete from the backlog. */
+  /** Stale tasks to move from the sprint to the backlog, or to delete from the backlog. */
   removedTasks: readonly Task[]
   newAssignees: readonly NewAssignee[]
 }

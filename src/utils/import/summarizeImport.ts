@@ -17,7 +17,7 @@ function countKind(changes: readonly TaskChange[], kind: TaskChange['kind']): nu
 
 /** Totals the file's tasks as they would be after the import, without the unticked rows. */
 export function summarizeImport(review: ImportReview, selection: ImportSelection): ImportSummary {
-  const { changes, departed, reading, unit } = review
+  const { changes, stale, reading, unit } = review
   const unchanged = changes.filter(({ kind }) => kind === 'unchanged')
   const included = [...selection.changes, ...unchanged]
   const blockedCount = countKind(changes, 'blocked')
@@ -30,11 +30,10 @@ export function summarizeImport(review: ImportReview, selection: ImportSelection
     new: countKind(selection.changes, 'new'),
     unchanged: unchanged.length,
     unticked: changes.length - included.length - blockedCount,
-    'left the file': departed.length,
+    'left the file': stale.length,
     skipped: reading.skipped.length + blockedCount,
   })
-  const isUpToDate =
-    changes.length > 0 && unchanged.length === changes.length && departed.length === 0
+  const isUpToDate = changes.length > 0 && unchanged.length === changes.length && stale.length === 0
   return {
     taskCount: included.length,
     totalEstimate,
