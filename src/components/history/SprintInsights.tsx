@@ -1,16 +1,15 @@
-import Flag from 'lucide-react-native/icons/flag'
 import Gauge from 'lucide-react-native/icons/gauge'
 import TrendingDown from 'lucide-react-native/icons/trending-down'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactNode } from 'react'
-import { Banner } from '@/components/shared/Banner'
+import { StyleSheet } from 'react-native'
 import { RowCard } from '@/components/shared/Card'
 import { ListRow } from '@/components/shared/ListRow'
+import { SPACE } from '@/constants/layout'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useTables } from '@/hooks/useTables'
-import { useIsPro, useViewpoint } from '@/hooks/useViewpoint'
+import { useViewpoint } from '@/hooks/useViewpoint'
 import type { SprintSummary } from '@/types/plan'
-import { isUnfinished } from '@/utils/backlog'
 import { calculateBurndown, formatBurndownStatus } from '@/utils/burndown'
 import { calculateForecast, formatForecast, type Forecast } from '@/utils/forecast'
 import { getRecentPlans } from '@/utils/history'
@@ -18,21 +17,6 @@ import { counted } from '@/utils/words'
 import { RealityCheckSheet } from './RealityCheckSheet'
 
 type Props = { summary: SprintSummary }
-
-function WrapUpBanner({ summary: { plan } }: Props): ReactNode {
-  const navigation = useAppNavigation()
-  const isPro = useIsPro()
-  const unfinishedCount = isPro ? plan.tasks.filter(isUnfinished).length : 0
-  return (
-    <Banner
-      tone="good"
-      icon={Flag}
-      title="Wrap up and plan the next"
-      detail={unfinishedCount > 0 ? counted(unfinishedCount, 'unfinished task') : null}
-      onPress={() => navigation.navigate('WrapUp', { sprintId: plan.sprint.id })}
-    />
-  )
-}
 
 function RealityCheckRow({ summary, forecast }: Props & { forecast: Forecast }): ReactNode {
   const { planned } = summary.workload
@@ -59,7 +43,8 @@ function RealityCheckRow({ summary, forecast }: Props & { forecast: Forecast }):
   )
 }
 
-function InsightsCard({ summary }: Props): ReactNode {
+/** The Pro reality check and burndown link of an Upcoming or Active sprint. */
+export function SprintInsights({ summary }: Props): ReactNode {
   const { plan, state, workload } = summary
   const { sprint } = plan
   const navigation = useAppNavigation()
@@ -71,7 +56,7 @@ function InsightsCard({ summary }: Props): ReactNode {
   if (!forecast && !burndown) return null
 
   return (
-    <RowCard>
+    <RowCard style={styles.card}>
       {forecast && <RealityCheckRow summary={summary} forecast={forecast} />}
       {burndown && (
         <ListRow
@@ -84,9 +69,4 @@ function InsightsCard({ summary }: Props): ReactNode {
   )
 }
 
-/** Sprint Detail's entry points: the wrap-up once Ended, and before that the Pro insights. */
-export function SprintInsights({ summary }: Props): ReactNode {
-  const isPro = useIsPro()
-  if (summary.state === 'ended') return <WrapUpBanner summary={summary} />
-  return isPro && summary.state !== 'archived' && <InsightsCard summary={summary} />
-}
+const styles = StyleSheet.create({ card: { marginBottom: SPACE.md } })

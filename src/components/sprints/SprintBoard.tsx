@@ -1,6 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react'
 import type { FlatList } from 'react-native'
 import { CapacityTools } from '@/components/capacity/CapacityTools'
+import { SprintInsights } from '@/components/history/SprintInsights'
 import { PageList } from '@/components/shared/Page'
 import { Stack } from '@/components/shared/Stack'
 import { SprintTasksHeader } from '@/components/tasks/SprintTasksHeader'
@@ -34,6 +35,9 @@ export function SprintBoard({ summary }: { summary: SprintSummary }): ReactNode 
   }))
   if (people.length > 0)
     people.push({ key: 'tools', draw: () => <CapacityTools sprint={sprint} /> })
+  if (isPro && (summary.state === 'active' || summary.state === 'upcoming')) {
+    people.push({ key: 'insights', draw: () => <SprintInsights summary={summary} /> })
+  }
 
   const tasks: Item[] = [
     { key: 'tasks', draw: () => <SprintTasksHeader summary={summary} list={list} /> },

@@ -1,11 +1,11 @@
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { SprintInsights } from '@/components/history/SprintInsights'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { Section } from '@/components/shared/Section'
 import { Stack } from '@/components/shared/Stack'
 import { PlannedLoadOffer } from '@/components/tasks/PlannedLoadOffer'
+import { WrapUpBanner } from '@/components/wrapUp/WrapUpBanner'
 import { SPACE } from '@/constants/layout'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import type { SprintSummary } from '@/types/plan'
@@ -21,7 +21,7 @@ export function SprintOverview({ summary }: { summary: SprintSummary }): ReactNo
       <SprintHeading sprint={sprint} team={roster.team} />
       <PlannedCard summary={summary} />
       <PlannedLoadOffer summary={summary} />
-      <SprintInsights summary={summary} />
+      {summary.state === 'ended' && <WrapUpBanner plan={summary.plan} />}
       <Section title="People · load / capacity" />
       {roster.members.length === 0 && (
         <EmptyState
