@@ -7,6 +7,7 @@ import { AmountInput } from '@/components/shared/Input'
 import { ListRow } from '@/components/shared/ListRow'
 import { SPACE } from '@/constants/layout'
 import { useFieldColumn } from '@/hooks/useFieldColumn'
+import { useLayout } from '@/hooks/useLayout'
 import type { MissingCapacitiesForm } from '@/hooks/useMissingCapacities'
 import type { Unit } from '@/types/fields'
 import { amountText, counted } from '@/utils/words'
@@ -16,6 +17,7 @@ type Props = { form: MissingCapacitiesForm; unit: Unit }
 
 export function MissingCapacities({ form, unit }: Props): ReactNode {
   const { fields, missingCount } = form
+  const { cramped } = useLayout()
   const column = useFieldColumn()
   const laterCount = missingCount - fields.length
   return (
@@ -30,7 +32,7 @@ export function MissingCapacities({ form, unit }: Props): ReactNode {
           return (
             <View key={member.id}>
               <ListRow
-                leading={<Avatar name={member.name} />}
+                leading={!cramped && <Avatar name={member.name} />}
                 title={member.name}
                 detail={`${member.role} · ${amountText(load, unit)} assigned`}
                 trailing={
