@@ -1,6 +1,6 @@
 import ordinaryOptima from '@test/fixtures/rebalanceOptima.json'
 import { buildMembers, buildTask } from '@test/rebalance/buildInput'
-import { generateSprint } from '@test/rebalance/generateSprint'
+import { generateSprint, LONG_SEARCH_OPTIONS } from '@test/rebalance/generateSprint'
 import { findOptimalCost, findViolations, getPlanCost } from '@test/rebalance/oracle'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
@@ -146,7 +146,7 @@ describe('on small sprints', () => {
 describe('on sprints of 8 members and 40 tasks', () => {
   it.each(ordinaryOptima)('equals the integer program for $profile', ({ profile, optima }) => {
     for (const [index, expectedCost] of optima.entries()) {
-      // Null marks a sprint on which the integer program timed out.
+      // Null marks a sprint for which the integer program proved no optimum.
       if (expectedCost === null) continue
       const input = generateSprint({ ...profile, seed: index + 1 })
       const { moves } = suggestRebalance(input)
@@ -154,6 +154,10 @@ describe('on sprints of 8 members and 40 tasks', () => {
       expect(findViolations(input, moves), `seed ${index + 1}`).toEqual([])
       expect([deferredTenths, moveCount], `seed ${index + 1}`).toEqual(expectedCost)
     }
+  })
+
+  it('yields during a long search', () => {
+    expect(searchRebalance(generateSprint(LONG_SEARCH_OPTIONS)).next().done).toBe(false)
   })
 
   it.each([0, 100, 1000, 10_000])('returns a valid plan at a stepLimit of %i', (stepLimit) => {
@@ -191,10 +195,6 @@ describe('on sprints of 500 tasks', () => {
 
   it('reports that a plan is not proven optimal', () => {
     expect(suggestRebalance(generateLargeSprint({ loadFactor: 1.3 })).isOptimal).toBe(false)
-  })
-
-  it('yields between slices of the search', () => {
-    expect(searchRebalance(generateLargeSprint({ loadFactor: 1.3 })).next().done).toBe(false)
   })
 
   it('defers the lowest priorities among tasks of equal size', () => {

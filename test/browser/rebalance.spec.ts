@@ -1,7 +1,7 @@
 import { suggestRebalance } from '@/utils/rebalance'
 import { aMember, anAllocation, aSprint, aTask, aTeam } from '../builders'
 import { buildSprintEdits } from '../rebalance/buildSprintEdits'
-import { generateSprint } from '../rebalance/generateSprint'
+import { generateSprint, LONG_SEARCH_OPTIONS } from '../rebalance/generateSprint'
 import { expect, test } from './app'
 import { expectNoAxeViolations } from './axe'
 import { doubleTap, pauseClock } from './input'
@@ -121,13 +121,18 @@ test.describe('Rebalance', () => {
     await expect(app.button(/^Apply/)).toBeHidden()
   })
 
-  test('applies the plan of suggestRebalance to a sprint of 500 tasks', async ({ app }) => {
-    const input = generateSprint({ seed: 1, memberCount: 50, taskCount: 500 })
-    await openRebalance(app, buildSprintEdits(input))
-    await app.tap(`Apply ${suggestRebalance(input).moves.length} moves`)
-    await expect(app.button('Undo')).toBeVisible()
-    await expect(app.button('Rebalance')).toBeHidden()
-  })
+  for (const { description, options } of [
+    { description: 'a sprint of 500 tasks', options: { seed: 1, memberCount: 50, taskCount: 500 } },
+    { description: 'a search of several slices', options: LONG_SEARCH_OPTIONS },
+  ]) {
+    test(`applies the plan for ${description}`, async ({ app }) => {
+      const input = generateSprint(options)
+      await openRebalance(app, buildSprintEdits(input))
+      await app.tap(`Apply ${suggestRebalance(input).moves.length} moves`)
+      await expect(app.button('Undo')).toBeVisible()
+      await expect(app.button('Rebalance')).toBeHidden()
+    })
+  }
 })
 
 test.describe('a capacity that was never entered', () => {

@@ -1,10 +1,10 @@
 import { aMember, anAllocation, aSprint, aTask, aTeam } from '../builders'
 
 /** Converts the output of `generateSprint` to the edits that create it as the sprint 'sprint'. */
-export function buildSprintEdits({ members, tasks }, unit = 'points') {
+export function buildSprintEdits({ members, tasks }) {
   return [
     aTeam(),
-    aSprint({ unit }),
+    aSprint(),
     ...members.flatMap(({ id, role, capacity }, index) => [
       aMember(`Member ${index + 1}`, { id, role, sortIndex: index }),
       anAllocation(id, capacity),

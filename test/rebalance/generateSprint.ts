@@ -1,5 +1,8 @@
 const STORY_POINTS = [1, 2, 3, 5, 8, 13]
 
+/** The options of a sprint whose search takes several slices. */
+export const LONG_SEARCH_OPTIONS = { seed: 139, scale: 'tenthHours', skew: 2 }
+
 /** A Park-Miller generator. The optima fixture depends on this exact sequence. */
 function createRandom(seed) {
   const modulus = 2_147_483_647

@@ -9,7 +9,9 @@ import { runNeighbourhoodSearch } from './neighbourhoodSearch'
 import { limitBudget, type Search, type StepBudget } from './stepBudget'
 
 const FIRST_ATTEMPT_STEP_LIMIT = 100_000
-const NEIGHBOURHOOD_STEP_LIMIT = 200_000
+
+/** Less than one slice, so that a sprint too large for the exact search completes without a yield. */
+const NEIGHBOURHOOD_STEP_LIMIT = 90_000
 
 /** Permutes the destinations of interchangeable `items`, so the lowest priorities are deferred. */
 function sortDestinationsByPriority(items: readonly Item[]): void {
