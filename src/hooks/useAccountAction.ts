@@ -7,7 +7,7 @@ const FAILURE_MESSAGES: Record<FailureReason, string | null> = {
   popupBlocked: 'The browser blocked the sign-in window. Allow pop-ups here and try again.',
   userMismatch: 'That is a different account. Choose the one that is signed in here.',
   providerMismatch: 'That e-mail address already has an account. Use the other way to sign in.',
-  refused: 'The request was refused. Try again later.',
+  refused: 'The request failed or was refused. Try again later.',
 }
 
 export type AccountAction = {

@@ -4,7 +4,7 @@ import { launch } from '@test/fakeDevice'
 import { createMemoryClient } from '@test/sync/memoryBackend'
 import { createMemoryServer } from '@test/sync/memoryServer'
 import { SAMPLE_EDITS, SAMPLE_RECORDS } from '@test/sync/sampleRecords'
-import { createCloud, launchSignedInDevice, waitUntil } from '@test/sync/syncDevice'
+import { createCloud, launchDevice, launchSignedInDevice, waitUntil } from '@test/sync/syncDevice'
 import { DAY_MS } from '@/constants/limits'
 import { MAX_COMMIT_DELAY_MS } from '@/services/sync/pull'
 import { deletion, edit } from '@/utils/edits/recordEdits'
@@ -88,6 +88,30 @@ describe('uploads', () => {
   })
 })
 
+describe('a bulk upload', () => {
+  const members = Array.from({ length: 300 }, (_, index) => aMember(`Member${index}`))
+
+  test('runs without collection listeners', async () => {
+    const phone = await launchPhone()
+    client.network.getLatency = () => 500
+    phone.commit(members)
+    await vi.advanceTimersByTimeAsync(5500)
+    expect(phone.getStatus().pendingCount).toBe(50)
+    expect(server.getUserData(EMAIL).listeners.size).toBe(1)
+  })
+
+  test('is followed by the changes of other devices', async () => {
+    const phone = await launchPhone({ edits: [aTeam(), ...members] })
+    const tablet = await launchSignedInDevice(createMemoryClient(server, EMAIL))
+    await vi.advanceTimersByTimeAsync(MAX_COMMIT_DELAY_MS + 1000)
+
+    tablet.commit([aMember('Ben')])
+
+    await phone.waitForRecord('members', 'ben')
+    expect(phone.traffic.readCount).toBe(members.length + 2)
+  })
+})
+
 describe('a denied record', () => {
   let phone
   let deniedId
@@ -146,6 +170,26 @@ describe('an outage', () => {
     await vi.advanceTimersByTimeAsync(200)
     expect(phone.getStatus().kind).toBe('upToDate')
   })
+})
+
+test('a connection that takes 30 seconds to open still completes', async () => {
+  const phone = await launchDevice(client, {
+    connectionOverrides(connection) {
+      let timer
+      return {
+        watchAccount(onAccount, onError) {
+          onAccount(null)
+          timer = setTimeout(() => connection.watchAccount(onAccount, onError), 30_000)
+        },
+        close: () => clearTimeout(timer),
+      }
+    },
+  })
+  await phone.actions.signIn('google')
+  await phone.waitForStatus('failed')
+
+  await vi.advanceTimersByTimeAsync(120_000)
+  expect(phone.getStatus().kind).toBe('upToDate')
 })
 
 describe('cursors', () => {

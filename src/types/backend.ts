@@ -31,15 +31,15 @@ export type ErrorListener = (error: unknown) => void
 export type Connection = {
   /** Also verifies the auth session, and signs the user out if it was revoked. */
   fetchServerTime: () => Promise<number>
-  /** `onError` is also called when the server becomes unreachable. */
-  watchAccount: (onAccount: (account: Account) => void, onError: ErrorListener) => void
+  /** Delivers null when the server becomes unreachable, and the account again once it responds. */
+  watchAccount: (onAccount: (account: Account | null) => void, onError: ErrorListener) => void
   /** Delivers the documents with `syncedAt` after `cursor`, even if none, and then each change. */
   watchCollection: (
     collection: Collection,
     cursor: number,
     onDocuments: (documents: RemoteDocument[]) => void,
     onError: ErrorListener,
-  ) => void
+  ) => Unsubscribe
   /** A stale record and an invalid one are both `denied`. */
   writeRecord: (
     collection: Collection,

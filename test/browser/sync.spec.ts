@@ -165,12 +165,14 @@ test.describe('Settings', () => {
     await blockRequests(app, FIRESTORE_REQUESTS)
     await app.page.reload()
     await expect(app.text(email)).toBeVisible()
-    await expect(getSyncStatus(app.page)).toContainText('Cannot sync right now')
+    await expect(getSyncStatus(app.page)).toContainText('Cannot sync right now', {
+      timeout: 60_000,
+    })
     await expectNoAxeViolations(app.page)
 
     await app.tap('Retry')
     await app.page.unroute(FIRESTORE_REQUESTS)
-    await expect(getSyncStatus(app.page)).toContainText('Up to date')
+    await expect(getSyncStatus(app.page)).toContainText('Up to date', { timeout: 60_000 })
   })
 })
 

@@ -29,18 +29,24 @@ function openMemoryConnection(data, network) {
         else onError(createOutageError())
       }, network.getLatency())
     }
-    data.listeners.add(scheduleDelivery)
-    cleanups.push(() => {
+    function unsubscribe() {
       data.listeners.delete(scheduleDelivery)
       clearTimeout(timer)
-    })
+    }
+    data.listeners.add(scheduleDelivery)
+    cleanups.push(unsubscribe)
     scheduleDelivery(target)
+    return unsubscribe
   }
 
   return {
     fetchServerTime: () => sendRequest(() => Date.now()),
-    watchAccount: (onAccount, onError) =>
-      watchTarget('account', () => onAccount(data.account), onError),
+    watchAccount: (onAccount) =>
+      watchTarget(
+        'account',
+        () => onAccount(data.account),
+        () => onAccount(null),
+      ),
     watchCollection(name, cursor, onDocuments, onError) {
       const delivered = new Set()
       function deliver() {
@@ -50,7 +56,7 @@ function openMemoryConnection(data, network) {
         documents.forEach((document) => delivered.add(document))
         onDocuments(documents)
       }
-      watchTarget(name, deliver, onError)
+      return watchTarget(name, deliver, onError)
     },
     // `syncedAt` is the request time, so unequal latencies commit documents out of its order.
     writeRecord: (name, record, epoch) =>

@@ -38,7 +38,7 @@ function instrumentBackend(backend, traffic, overrides) {
           traffic.readCount += documents.length
           onDocuments(documents)
         }
-        connection.watchCollection(name, cursor, countDocuments, onError)
+        return connection.watchCollection(name, cursor, countDocuments, onError)
       },
       ...overrides?.(connection),
     }

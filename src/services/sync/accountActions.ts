@@ -11,21 +11,26 @@ type Options = {
   auth: AuthService
   replica: Replica
   crashReporter: CrashReporter | null
+  isOnline: () => boolean
   /** Runs `operation` on its own connection, with replication suspended. */
   runExclusive: (operation: ExclusiveOperation) => Promise<void>
 }
 
 export function createAccountActions(options: Options): AccountActions {
-  const { auth, replica, crashReporter, runExclusive } = options
+  const { auth, replica, crashReporter, isOnline, runExclusive } = options
 
-  async function toResult(action: Promise<void>): Promise<ActionResult> {
+  async function runAction(action: () => Promise<void>): Promise<ActionResult> {
     try {
-      await action
+      await action()
       return { ok: true }
     } catch (error) {
       reportFailure(crashReporter, error)
       return { ok: false, reason: getFailureReason(error) }
     }
+  }
+
+  async function runOnlineAction(action: () => Promise<void>): Promise<ActionResult> {
+    return isOnline() ? runAction(action) : { ok: false, reason: 'unreachable' }
   }
 
   /** The next session, on this device or another, deletes the documents of the old epoch. */
@@ -46,9 +51,9 @@ export function createAccountActions(options: Options): AccountActions {
   }
 
   return {
-    signIn: (provider) => toResult(auth.signIn(provider)),
-    signOut: () => toResult(auth.signOut()),
-    deleteAccountData: () => toResult(runExclusive(deleteAccountData)),
-    deleteAccount: () => toResult(runExclusive(deleteAccount)),
+    signIn: (provider) => runOnlineAction(() => auth.signIn(provider)),
+    signOut: () => runAction(auth.signOut),
+    deleteAccountData: () => runOnlineAction(() => runExclusive(deleteAccountData)),
+    deleteAccount: () => runOnlineAction(() => runExclusive(deleteAccount)),
   }
 }

@@ -58,18 +58,29 @@ export function startSyncEngine(backend: Backend, options: SyncEngineOptions): S
         uid: activeUid,
         connection: backend.openConnection(activeUid),
         onStatusChange: publishStatus,
+        onReachabilityChange: handleReachabilityChange,
         onEpochChange: restartSession,
-        onError: scheduleRetry,
+        onError: handleSessionError,
       })
     }
     publishStatus()
   }
 
-  function scheduleRetry(error: unknown): void {
-    reportFailure(crashReporter, error)
-    stopSession()
+  function scheduleRetry(): void {
     failureCount += 1
     retryTimer = setTimeout(restartSession, getRetryDelay(failureCount))
+  }
+
+  /** The session stays open until the retry, so that a slow connection can still complete. */
+  function handleReachabilityChange(isReachable: boolean): void {
+    clearTimeout(retryTimer)
+    if (!isReachable) scheduleRetry()
+  }
+
+  function handleSessionError(error: unknown): void {
+    reportFailure(crashReporter, error)
+    stopSession()
+    scheduleRetry()
     publishStatus()
   }
 
@@ -98,7 +109,7 @@ export function startSyncEngine(backend: Backend, options: SyncEngineOptions): S
   }
 
   async function runExclusive(operation: ExclusiveOperation): Promise<void> {
-    if (!user || !isOnline) throw new CloudError('unreachable', 'Offline, or no user is signed in.')
+    if (!user) throw new CloudError('unreachable', 'The auth session is not available.')
     if (isSuspended) throw new CloudError('cancelled', 'Another account operation is running.')
     const { uid } = user
     isSuspended = true
@@ -127,7 +138,13 @@ export function startSyncEngine(backend: Backend, options: SyncEngineOptions): S
   ]
 
   return {
-    ...createAccountActions({ auth: backend.auth, replica, crashReporter, runExclusive }),
+    ...createAccountActions({
+      auth: backend.auth,
+      replica,
+      crashReporter,
+      isOnline: () => isOnline,
+      runExclusive,
+    }),
     reconnect,
     keepLocalRecords() {
       const link = session?.getLink()

@@ -23,7 +23,7 @@ import { NEW_ACCOUNT, type Account, type Connection, type RemoteDocument } from 
 import type { Unsubscribe } from '@/types/device'
 import { COLLECTIONS } from '@/types/records'
 import { isStub } from '@/utils/tables'
-import { CloudError, getErrorCode, withTimeout } from './errors'
+import { getErrorCode, withTimeout } from './errors'
 
 const DELETE_BATCH_SIZE = 200
 const WITH_METADATA = { includeMetadataChanges: true }
@@ -60,7 +60,7 @@ export function openFirestoreConnection(
     watchAccount(onAccount, onError) {
       function handleSnapshot(snapshot: DocumentSnapshot): void {
         const { fromCache, hasPendingWrites } = snapshot.metadata
-        if (fromCache) onError(new CloudError('unreachable', 'The Firestore client is offline.'))
+        if (fromCache) onAccount(null)
         else if (!hasPendingWrites) onAccount(toAccount(snapshot))
       }
       subscriptions.push(onSnapshot(accountReference, WITH_METADATA, handleSnapshot, onError))
@@ -78,7 +78,9 @@ export function openFirestoreConnection(
         // A snapshot from the cache can be incomplete, so it must not advance a cursor.
         if (!snapshot.metadata.fromCache) onDocuments(received.splice(0))
       }
-      subscriptions.push(onSnapshot(changesQuery, WITH_METADATA, handleSnapshot, onError))
+      const unsubscribe = onSnapshot(changesQuery, WITH_METADATA, handleSnapshot, onError)
+      subscriptions.push(unsubscribe)
+      return unsubscribe
     },
 
     async writeRecord(name, record, epoch) {

@@ -1,10 +1,11 @@
 import { SETTINGS_ID } from '@/constants/format'
 import type { RemoteDocument } from '@/types/backend'
+import type { Unsubscribe } from '@/types/device'
 import { COLLECTIONS, type Collection } from '@/types/records'
 import type { Link } from '@/types/replica'
 import type { Entry } from '@/types/tables'
 import { mergeRemoteRecord, parseDocument } from './merge'
-import type { ReplicationOptions } from './replication'
+import type { ReplicationOptions } from './replicationOptions'
 
 /**
  * `syncedAt` is the request time, so documents can commit out of `syncedAt` order. A cursor moves
@@ -15,6 +16,9 @@ export const MAX_COMMIT_DELAY_MS = 120_000
 /** Snapshots that arrive within this interval are applied together. */
 const APPLY_DELAY_MS = 20
 
+/** A listener keeps its results in memory, so a larger one is replaced once the cursor passes them. */
+const MAX_LISTENER_SIZE = 100
+
 export type Pull = {
   /** Whether the first snapshot of every collection has been applied. */
   isCaughtUp: () => boolean
@@ -24,7 +28,9 @@ export type Pull = {
 
 type Subscription = {
   collection: Collection
+  stopListener?: Unsubscribe
   hasSnapshot: boolean
+  receivedCount: number
   newestSyncedAt: number
   /** Documents that are received and not applied yet, by id. */
   buffer: Map<string, RemoteDocument>
@@ -38,6 +44,7 @@ export function startPull(options: ReplicationOptions, serverTime: number): Pull
   const subscriptions = COLLECTIONS.map((collection): Subscription => ({
     collection,
     hasSnapshot: false,
+    receivedCount: 0,
     newestSyncedAt: replica.state().link.cursors[collection] ?? 0,
     buffer: new Map(),
     malformed: new Map(),
@@ -105,26 +112,47 @@ export function startPull(options: ReplicationOptions, serverTime: number): Pull
     applyTimer = undefined
     replica.apply(subscriptions.flatMap(drainBuffer))
     saveCursors()
+    replaceLargeListeners()
     scheduleCheckpoint()
     isCaughtUp = subscriptions.every(({ hasSnapshot }) => hasSnapshot)
     onProgress()
   }
 
-  for (const subscription of subscriptions) {
-    const bufferDocuments = (documents: RemoteDocument[]): void => {
+  function startListener(subscription: Subscription): void {
+    function bufferDocuments(documents: RemoteDocument[]): void {
       subscription.hasSnapshot = true
+      subscription.receivedCount += documents.length
       for (const document of documents) subscription.buffer.set(document.id, document)
       applyTimer ??= setTimeout(applyBuffers, APPLY_DELAY_MS)
     }
     const { collection, newestSyncedAt: cursor } = subscription
-    connection.watchCollection(collection, cursor, bufferDocuments, onError)
+    subscription.stopListener?.()
+    subscription.receivedCount = 0
+    subscription.stopListener = connection.watchCollection(
+      collection,
+      cursor,
+      bufferDocuments,
+      onError,
+    )
   }
+
+  function replaceLargeListeners(): void {
+    const { cursors } = replica.state().link
+    for (const subscription of subscriptions) {
+      const { collection, newestSyncedAt, receivedCount } = subscription
+      const isCursorCurrent = cursors[collection] === newestSyncedAt
+      if (isCursorCurrent && receivedCount > MAX_LISTENER_SIZE) startListener(subscription)
+    }
+  }
+
+  subscriptions.forEach(startListener)
 
   return {
     isCaughtUp: () => isCaughtUp,
     countMalformed: () => subscriptions.reduce((sum, { malformed }) => sum + malformed.size, 0),
     stop() {
       isStopped = true
+      for (const { stopListener } of subscriptions) stopListener?.()
       clearTimeout(applyTimer)
       clearTimeout(checkpointTimer)
     },

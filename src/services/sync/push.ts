@@ -4,7 +4,7 @@ import { listPendingEntries } from '@/utils/pending'
 import { getRetryDelay } from './backoff'
 import { withTimeout } from './errors'
 import { mergeRemoteRecord, parseDocument, supersedes } from './merge'
-import type { ReplicationOptions } from './replication'
+import type { ReplicationOptions } from './replicationOptions'
 
 /** Concurrent single writes. In a batched write, one stale record would fail all the others. */
 const WINDOW_SIZE = 50

@@ -1,14 +1,71 @@
-import type { Connection, ErrorListener } from '@/types/backend'
-import type { CrashReporter } from '@/types/device'
-import type { Replica } from '@/types/replica'
+import type { SyncStatus } from '@/types/cloud'
+import { countPendingEdits, listPendingEntries } from '@/utils/pending'
+import { buildPurgeEntries } from '@/utils/purge'
+import { startPull, type Pull } from './pull'
+import { startPush } from './push'
+import type { ReplicationOptions } from './replicationOptions'
 
-/** The options shared by the two directions of replication, pull and push. */
-export type ReplicationOptions = {
-  connection: Connection
-  replica: Replica
-  epoch: number
-  crashReporter: CrashReporter | null
-  /** Called after each completed exchange with the server. */
-  onProgress: () => void
-  onError: ErrorListener
+/**
+ * Above this many queued records, the listeners stop until the queue is empty. Each write makes a
+ * listener process its whole result set, so a bulk upload would take quadratic time.
+ */
+const BULK_UPLOAD_SIZE = 100
+
+export type Replication = { getStatus: () => SyncStatus; stop: () => void }
+
+type Options = ReplicationOptions & { serverTime: number; now: () => number }
+
+/** Pulls and pushes the records of one epoch, and purges once when both are up to date. */
+export function startReplication(options: Options): Replication {
+  const { replica, serverTime, now } = options
+  const directionOptions = { ...options, onProgress: handleProgress }
+  const push = startPush(directionOptions)
+  let pull: Pull | null = null
+  let isBulkUpload = false
+  let hasPurged = false
+  let syncedAt = now()
+
+  function countQueued(): number {
+    return listPendingEntries(replica.state().tables).length - push.countDenied()
+  }
+
+  function getStatus(): SyncStatus {
+    if (!pull?.isCaughtUp() || countQueued() > 0) {
+      return { kind: 'syncing', pendingCount: countPendingEdits(replica.state().tables) }
+    }
+    if (push.countDenied() > 0) return { kind: 'denied', recordCount: push.countDenied() }
+    if (pull.countMalformed() > 0) return { kind: 'malformed', recordCount: pull.countMalformed() }
+    return { kind: 'upToDate', syncedAt }
+  }
+
+  function updatePull(): void {
+    if (countQueued() > BULK_UPLOAD_SIZE) isBulkUpload = true
+    if (countQueued() === 0) isBulkUpload = false
+    if (isBulkUpload) {
+      pull?.stop()
+      pull = null
+    } else {
+      pull ??= startPull(directionOptions, serverTime)
+    }
+  }
+
+  function handleProgress(): void {
+    syncedAt = now()
+    if (!hasPurged && getStatus().kind === 'upToDate') {
+      hasPurged = true
+      replica.apply(buildPurgeEntries(replica.state().tables, now(), { cascade: true }))
+    }
+    updatePull()
+    options.onProgress()
+  }
+
+  updatePull()
+
+  return {
+    getStatus,
+    stop() {
+      pull?.stop()
+      push.stop()
+    },
+  }
 }

@@ -1,15 +1,13 @@
 import type { Account, Connection, ErrorListener } from '@/types/backend'
 import type { SyncEngineOptions, SyncStatus } from '@/types/cloud'
 import { NO_LINK, type Link } from '@/types/replica'
-import { countPendingEdits, listPendingEntries } from '@/utils/pending'
-import { buildPurgeEntries } from '@/utils/purge'
+import { countPendingEdits } from '@/utils/pending'
 import { getRetryDelay } from './backoff'
 import { buildLink, requeueRecords } from './link'
-import { startPull, type Pull } from './pull'
-import { startPush, type Push } from './push'
+import { startReplication, type Replication } from './replication'
 
 export type Session = {
-  /** Null until the server has responded. */
+  /** Null while the server is not responding. */
   getStatus: () => SyncStatus | null
   /** The link for the account's current epoch. Null until the server has responded. */
   getLink: () => Link | null
@@ -20,6 +18,7 @@ type SessionOptions = Omit<SyncEngineOptions, 'onChange'> & {
   uid: string
   connection: Connection
   onStatusChange: () => void
+  onReachabilityChange: (isReachable: boolean) => void
   onEpochChange: () => void
   onError: ErrorListener
 }
@@ -31,9 +30,8 @@ type SessionOptions = Omit<SyncEngineOptions, 'onChange'> & {
 export function startSession(options: SessionOptions): Session {
   const { uid, connection, replica, device, crashReporter, onStatusChange } = options
   let account: Account | null = null
-  let replication: { pull: Pull; push: Push } | null = null
-  let syncedAt = device.now()
-  let hasPurged = false
+  let replication: Replication | null = null
+  let isReachable = false
   let isStopped = false
   let pollTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -42,38 +40,11 @@ export function startSession(options: SessionOptions): Session {
   }
 
   function getStatus(): SyncStatus | null {
-    if (!account) return null
-    const { tables } = replica.state()
-    const pendingCount = countPendingEdits(tables)
+    if (!account || !isReachable) return null
     if (account.closed) return { kind: 'accountClosed' }
-    if (hasEpochConflict(account)) return { kind: 'epochConflict', pendingCount }
-    if (!replication?.pull.isCaughtUp()) return { kind: 'syncing', pendingCount }
-
-    const deniedCount = replication.push.countDenied()
-    const malformedCount = replication.pull.countMalformed()
-    const isUploading = listPendingEntries(tables).length > deniedCount
-    if (isUploading || account.cleanupPending) return { kind: 'syncing', pendingCount }
-    if (deniedCount > 0) return { kind: 'denied', recordCount: deniedCount }
-    if (malformedCount > 0) return { kind: 'malformed', recordCount: malformedCount }
-    return { kind: 'upToDate', syncedAt }
-  }
-
-  function isReplicaOutdated({ epoch }: Account): boolean {
-    const { link } = replica.state()
-    return link.ownerId !== null && link.epoch < epoch
-  }
-
-  function hasEpochConflict(current: Account): boolean {
-    return isReplicaOutdated(current) && countPendingEdits(replica.state().tables) > 0
-  }
-
-  function handleProgress(): void {
-    syncedAt = device.now()
-    if (!hasPurged && getStatus()?.kind === 'upToDate') {
-      hasPurged = true
-      replica.apply(buildPurgeEntries(replica.state().tables, syncedAt, { cascade: true }))
-    }
-    onStatusChange()
+    const pendingCount = countPendingEdits(replica.state().tables)
+    if (!replication) return { kind: 'epochConflict', pendingCount }
+    return account.cleanupPending ? { kind: 'syncing', pendingCount } : replication.getStatus()
   }
 
   /** Verifying the auth session signs this device out once another one has deleted the user. */
@@ -84,42 +55,49 @@ export function startSession(options: SessionOptions): Session {
     }, getRetryDelay(attemptCount))
   }
 
-  function startReplication(current: Account, serverTime: number): void {
-    const { ownerId, epoch } = replica.state().link
-    if (isReplicaOutdated(current)) {
+  /** Moves the replica to the account's epoch. Returns false if that would erase pending edits. */
+  function joinEpoch(current: Account): boolean {
+    const { link, tables } = replica.state()
+    // A local epoch above the account's means that an administrator has reset the account.
+    if (link.ownerId === null || link.epoch > current.epoch) {
+      requeueRecords(replica, buildLink(uid, current))
+    } else if (link.epoch < current.epoch) {
+      if (countPendingEdits(tables) > 0) return false
       replica.erase(buildLink(uid, current))
       options.onRemoteErase()
-    } else if (ownerId === null || epoch !== current.epoch) {
-      requeueRecords(replica, buildLink(uid, current))
     }
-    const replicationOptions = {
-      connection,
-      replica,
-      crashReporter,
-      epoch: current.epoch,
-      onProgress: handleProgress,
-      onError: handleError,
-    }
-    replication = {
-      pull: startPull(replicationOptions, serverTime),
-      push: startPush(replicationOptions),
+    return true
+  }
+
+  function openAccount(current: Account, serverTime: number): void {
+    if (current.cleanupPending) connection.deleteOldDocuments(current).catch(handleError)
+    if (current.closed) {
+      requeueRecords(replica, NO_LINK)
+      pollAuthSession(1)
+    } else if (joinEpoch(current)) {
+      replication = startReplication({
+        connection,
+        replica,
+        crashReporter,
+        serverTime,
+        now: device.now,
+        epoch: current.epoch,
+        onProgress: onStatusChange,
+        onError: handleError,
+      })
     }
   }
 
-  function handleAccount(current: Account, serverTime: number): void {
-    const previous = account
-    account = current
-    if (!previous) {
-      if (current.cleanupPending) connection.deleteOldDocuments(current).catch(handleError)
-      if (current.closed) {
-        requeueRecords(replica, NO_LINK)
-        pollAuthSession(1)
-      } else if (!hasEpochConflict(current)) {
-        startReplication(current, serverTime)
-      }
+  function handleAccount(current: Account | null, serverTime: number): void {
+    if (account && current && account.epoch !== current.epoch) {
+      options.onEpochChange()
+      return
     }
-    if (previous && previous.epoch !== current.epoch) options.onEpochChange()
-    else onStatusChange()
+    if (current && !account) openAccount(current, serverTime)
+    account = current ?? account
+    isReachable = current !== null
+    options.onReachabilityChange(isReachable)
+    onStatusChange()
   }
 
   async function connect(): Promise<void> {
@@ -136,8 +114,7 @@ export function startSession(options: SessionOptions): Session {
     stop() {
       isStopped = true
       clearTimeout(pollTimer)
-      replication?.pull.stop()
-      replication?.push.stop()
+      replication?.stop()
       connection.close()
     },
   }
