@@ -72,6 +72,19 @@ describe('uploads', () => {
     expect(getServerRecord('teams', 'team').name).toBe('Second')
   })
 
+  test('adopt the server’s record when a write is denied as stale', async () => {
+    const phone = await launchPhone()
+    const documents = server.getUserData(EMAIL).collections.teams
+    const newerTeam = { ...SAMPLE_RECORDS.teams, name: 'Newer', updatedAt: phone.device.time + 10 }
+    // Set directly, so that no listener delivers it.
+    documents.set('team', { ...documents.get('team'), fields: newerTeam })
+
+    renameTeam(phone, 'Stale')
+    await phone.waitForStatus('upToDate')
+
+    expect(phone.getRecord('teams', 'team')).toEqual(newerTeam)
+  })
+
   test('keep the local object when acknowledged, so that no view is recomputed', async () => {
     const phone = await launchPhone()
     renameTeam(phone, 'Renamed')

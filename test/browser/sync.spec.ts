@@ -99,7 +99,10 @@ test('a remote change does not overwrite a field while it is typed in', async ({
   app,
   secondApp,
 }) => {
-  for (const device of [app, secondApp]) await device.page.goto('/team/team')
+  for (const device of [app, secondApp]) {
+    await device.tab('Teams').click()
+    await device.page.getByRole('button', { name: /Checkout/ }).click()
+  }
   await app.field('Name of Asha').fill('Asha Ra')
 
   await secondApp.field('Name of Asha').fill('Remote')
@@ -216,6 +219,8 @@ test.describe('Delete all data', () => {
     await setAirplaneMode(secondApp, true)
     await secondApp.radio('Dark').click()
     await confirmDeletion(app, 'Delete all data')
+    await expect(app.dialog('Delete all data?')).toBeHidden()
+    await waitUntilSynced(app.page)
     await expectNoPlans(app)
 
     await setAirplaneMode(secondApp, false)

@@ -126,6 +126,7 @@ describe('Delete all data', () => {
 
   test('does not erase a device that signs in for the first time afterwards', async () => {
     await phone.actions.deleteAccountData()
+    await phone.waitForStatus('upToDate')
     await launchTablet({ edits: [aTeam({ id: 'local' })] })
     await phone.waitForRecord('teams', 'local')
   })

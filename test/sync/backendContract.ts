@@ -103,6 +103,8 @@ export function defineBackendContract(createClient) {
 
   test('delivers accepted writes to every listener, and denied ones to none', async () => {
     const watchers = [watchTasks(connection, 0), watchTasks(otherConnection, 0)]
+    // The emulator can miss a write that commits while it is registering a listener.
+    for (const { snapshots } of watchers) await waitUntil(() => expect(snapshots).not.toEqual([]))
     await writeTask({ ...TASK, estimate: -1 })
     await writeTask(TASK)
     for (const { getRecords } of watchers) {

@@ -15,7 +15,7 @@ const PUSH_DELAY_MS = 50
 /** With the `u` flag, a complete pair is one code point and does not match. */
 const LONE_SURROGATE = /[\ud800-\udfff]/gu
 
-export type Push = { countDenied: () => number; stop: () => void }
+export type Push = { schedulePush: () => void; countDenied: () => number; stop: () => void }
 
 /** Firestore stores UTF-8, which cannot encode half of a surrogate pair, such as a truncated emoji. */
 function replaceLoneSurrogates(record: Stored): Stored {
@@ -26,8 +26,8 @@ function replaceLoneSurrogates(record: Stored): Stored {
   return Object.fromEntries(fields) as Stored
 }
 
-/** Uploads pending records, now and after each edit. */
-export function startPush(options: ReplicationOptions): Push {
+/** Uploads pending records, now and after each edit, while `canPush` returns true. */
+export function startPush(options: ReplicationOptions, canPush: () => boolean): Push {
   const { connection, replica, epoch, crashReporter, onProgress, onError } = options
   // Both are keyed by the record object, so a new edit of a denied record is sent at once.
   const denialCounts = new WeakMap<Stored, number>()
@@ -37,6 +37,7 @@ export function startPush(options: ReplicationOptions): Push {
   let isStopped = false
 
   function getNextWindow(): Entry[] {
+    if (!canPush()) return []
     return listPendingEntries(replica.state().tables)
       .filter(({ record }) => !backoffTimers.has(record))
       .slice(0, WINDOW_SIZE)
@@ -91,6 +92,7 @@ export function startPush(options: ReplicationOptions): Push {
   schedulePush()
 
   return {
+    schedulePush,
     countDenied: () =>
       listPendingEntries(replica.state().tables).filter(({ record }) => denialCounts.has(record))
         .length,

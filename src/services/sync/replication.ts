@@ -19,11 +19,16 @@ type Options = ReplicationOptions & { serverTime: number; now: () => number }
 export function startReplication(options: Options): Replication {
   const { replica, serverTime, now } = options
   const directionOptions = { ...options, onProgress: handleProgress }
-  const push = startPush(directionOptions)
+  const push = startPush(directionOptions, canPush)
   let pull: Pull | null = null
   let isBulkUpload = false
   let hasPurged = false
   let syncedAt = now()
+
+  /** Catching up first drops the stale pending records, whose writes would be denied. */
+  function canPush(): boolean {
+    return isBulkUpload || pull?.isCaughtUp() === true
+  }
 
   function countQueued(): number {
     return listPendingEntries(replica.state().tables).length - push.countDenied()
@@ -56,6 +61,7 @@ export function startReplication(options: Options): Replication {
       replica.apply(buildPurgeEntries(replica.state().tables, now(), { cascade: true }))
     }
     updatePull()
+    push.schedulePush()
     options.onProgress()
   }
 
