@@ -1,48 +1,22 @@
 import { aMember, anAllocation, aSprint, aTeam } from '../builders'
-import { test as base, expect } from './app'
+import { expect } from './app'
 import { expectNoAxeViolations } from './axe'
 import {
   chooseTestLogin,
   connectToEmulators,
   createTestEmail,
   getSyncStatus,
-  openDevice,
-  signIn,
   waitUntilSynced,
 } from './devices'
+import { blockRequests, test } from './syncFixtures'
 
 const PLAN = [aTeam(), aMember('Asha'), aSprint(), anAllocation('asha', 10, 4)]
 const SIGNED_OUT_MESSAGE = 'Sign in to your device cloud account to sync'
 const AUTH_REQUESTS = /identitytoolkit/
 const FIRESTORE_REQUESTS = /google\.firestore\.v1/
-/** The Firestore SDK requests this image from Google after a connection error. */
-const CONNECTIVITY_PROBE = /cleardot\.gif/
-
-function blockRequests({ page }, pattern) {
-  return page.route(pattern, (route) => route.abort('internetdisconnected'))
-}
-
-const test = base.extend({
-  /** `app` holds PLAN and is signed in to a new account with this address. */
-  email: async ({ app }, provide) => {
-    const email = createTestEmail()
-    await app.open({ edits: PLAN })
-    await blockRequests(app, CONNECTIVITY_PROBE)
-    await signIn(app.page, email)
-    await provide(email)
-  },
-  /** A second device on the same account. */
-  secondApp: async ({ browser, baseURL, viewport, watch, email }, provide) => {
-    const secondApp = watch(await openDevice(browser, { baseURL, viewport }))
-    await secondApp.open()
-    await blockRequests(secondApp, CONNECTIVITY_PROBE)
-    await signIn(secondApp.page, email)
-    await provide(secondApp)
-    await secondApp.page.context().close()
-  },
-})
 
 test.use({
+  openOptions: { edits: PLAN },
   // Logged for the requests that these tests block, and for the token refresh of a deleted user.
   expectedErrors: /ERR_INTERNET_DISCONNECTED|Could not reach Cloud Firestore|400.*securetoken/,
   // Chromium treats a page that `route.fulfill` served as public, and the emulators are on loopback.
@@ -132,12 +106,20 @@ test.describe('Settings', () => {
     await app.open({ path: '/settings' })
 
     await app.tap('Sign in with Google')
+    await expect(app.dialog('Test login')).toBeVisible()
+
+    expect(urls.filter((url) => !url.startsWith(baseURL))).toEqual([])
+  })
+
+  test('stays signed out without an error after a cancelled sign-in', async ({ app }) => {
+    await app.open({ path: '/settings' })
+
+    await app.tap('Sign in with Google')
     await app.tap('Cancel')
 
     await expect(getSyncStatus(app.page)).toContainText(SIGNED_OUT_MESSAGE)
     await expect(app.button('Sign in with Google')).toBeEnabled()
     await expect(app.alert()).toHaveCount(0)
-    expect(urls.filter((url) => !url.startsWith(baseURL))).toEqual([])
   })
 
   test('reports an unreachable sign-in and stays signed out', async ({ app }) => {
