@@ -67,5 +67,3 @@ export function committed(tables, edits, viewpoint = PRO, intent = 'edit') {
 
 export const summaryIn = (tables, viewpoint = PRO, sprintId = 'sprint') =>
   summaryOf(planOf(tables, sprintId), viewpoint)
-
-export { serializeTables as storedValues } from './seedStorage'

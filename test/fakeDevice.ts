@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { onTestFinished } from 'vitest'
 import { createStores } from '@/stores/createStores'
 import { createLocalBilling, proUntil } from '../dev/localBilling'
-import { NOW, storedValues, tablesOf } from './builders'
+import { NOW, tablesOf } from './builders'
+import { serializeTables } from './seedStorage'
 
 /** AsyncStorage in memory. Set `full` to make writes fail. */
 export function memoryStorage(initial = {}) {
@@ -59,7 +60,7 @@ export const settle = () => new Promise((resolve) => nextTurn(resolve))
 
 /** Starts the real stores on a fake device. Pass an earlier launch's `device` to restart it. */
 export async function launch({ edits, pro = false, device = fakeDevice(), ...services } = {}) {
-  if (edits) device.storage = memoryStorage(storedValues(tablesOf(edits)))
+  if (edits) device.storage = memoryStorage(serializeTables(tablesOf(edits)))
   const billing = createLocalBilling(device)
   if (pro) await billing.steer({ entitlement: proUntil(Date.parse('2099-01-01')) })
   const stores = createStores({

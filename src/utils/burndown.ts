@@ -12,7 +12,7 @@ import { groupBy } from './lists'
 import { isAbsent, sumPersonDays } from './personDays'
 import { elapsedDays } from './sprintState'
 import { amountText } from './words'
-import { totalEstimate, utilizationOf, workloadOf } from './workload'
+import { getMemberLoads, totalEstimate, utilizationOf, workloadOf } from './workload'
 
 /** The figures at the end of `date`. */
 export type BurndownDay = {
@@ -115,7 +115,7 @@ export const calculateBurndown = weakMapMemoize((plan: SprintPlan, today: IsoDat
 export function calculateRemainingLoads(plan: SprintPlan, today: IsoDate): RemainingLoad[] {
   const { roster, sprint } = plan
   const tasksByAssignee = groupBy(plan.tasks.filter(isUnfinished), (task) => task.assigneeId)
-  return workloadOf(plan, { today, isPro: true }).people.map((person) => {
+  return getMemberLoads(plan, today).map((person) => {
     const { member } = person
     const load = totalEstimate(tasksByAssignee.get(member.id))
     const dailyPersonDays = getDailyPersonDays(roster, sprint, member)

@@ -2,7 +2,7 @@ import { weakMapMemoize } from 'reselect'
 import type { IsoDate } from '@/types/fields'
 import type { MemberLoad, SprintPlan } from '@/types/plan'
 import { availabilityOf } from './availability'
-import { formerLines, workloadOf } from './workload'
+import { formerLines, getMemberLoads } from './workload'
 
 /** A typed capacity of 0 marks a member as absent for the sprint, whatever the calendar says. */
 export function isAbsent({ capacity, capacitySource }: MemberLoad): boolean {
@@ -14,13 +14,10 @@ export function getPersonDays(plan: SprintPlan, person: MemberLoad, today: IsoDa
 }
 
 /** The person-days of each member of `plan`, including members deleted after it finished. */
-export const listPersonDays = weakMapMemoize((plan: SprintPlan, today: IsoDate): number[] => {
-  const { people } = workloadOf(plan, { today, isPro: true })
-  return [
-    ...people.map((person) => getPersonDays(plan, person, today)),
-    ...formerLines(plan, today).map((snapshot) => snapshot.personDays),
-  ]
-})
+export const listPersonDays = weakMapMemoize((plan: SprintPlan, today: IsoDate): number[] => [
+  ...getMemberLoads(plan, today).map((person) => getPersonDays(plan, person, today)),
+  ...formerLines(plan, today).map((snapshot) => snapshot.personDays),
+])
 
 /** Person-days can have any number of decimals, so `sumAmounts` would round them. */
 export function sumPersonDays(personDays: readonly number[]): number {

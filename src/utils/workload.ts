@@ -79,3 +79,8 @@ const buildWorkload = weakMapMemoize(
 export function workloadOf(plan: SprintPlan, { today, isPro }: Viewpoint): Workload {
   return buildWorkload(plan, today, isPro)
 }
+
+/** Each member's capacity and task load in `plan`, independent of the tier. */
+export function getMemberLoads(plan: SprintPlan, today: IsoDate): readonly MemberLoad[] {
+  return buildWorkload(plan, today, true).people
+}

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs'
 import { aMember, anAllocation, aSprint, aTeam } from '../builders'
-import { expect, test } from './app'
-import { createTestEmail, openDevice, signIn, waitUntilSynced } from './devices'
+import { expect } from './app'
+import { waitUntilSynced } from './devices'
 import { downloadFile } from './downloads'
+import { test } from './syncFixtures'
 
 const FORMAT_1_BACKUP = readFileSync('test/fixtures/format1/backup.json', 'utf8')
 const edits = [aTeam(), aMember('Asha'), aMember('Ben'), aSprint(), anAllocation('asha', 10)]
@@ -56,24 +57,14 @@ test.describe('while signed in', () => {
     permissions: ['local-network-access'],
     expectedErrors: /Could not reach Cloud Firestore|cleardot/,
   })
-  const blockProbe = ({ page }) => page.route(/cleardot\.gif/, (route) => route.abort())
 
-  test('a restore reaches a second device', async ({ app, browser, baseURL, viewport, watch }) => {
-    const email = createTestEmail()
-    await app.open()
-    await blockProbe(app)
-    await signIn(app.page, email)
+  test('a restore reaches a second device', async ({ app, secondApp }) => {
     await chooseBackup(app, FORMAT_1_BACKUP)
     await app.tap('Restore')
     await waitUntilSynced(app.page)
 
-    const secondApp = watch(await openDevice(browser, { baseURL, viewport }))
-    await secondApp.open()
-    await blockProbe(secondApp)
-    await signIn(secondApp.page, email)
     await secondApp.tab('Sprints').click()
     await secondApp.tap(/^Sprint 2/)
     await expect(secondApp.field('Planned load for Asha')).toHaveValue('9.5')
-    await secondApp.page.context().close()
   })
 })

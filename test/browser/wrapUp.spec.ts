@@ -79,12 +79,20 @@ test('two taps lead from an Ended sprint to the next, with capacities and tasks'
   await expect(getTaskTitles(app)).toHaveText(['Search', 'Export'])
 })
 
-test('a double tap creates one sprint and the old one still reads 60%', async ({ app, page }) => {
+test('a double tap creates one sprint', async ({ app, page }) => {
   await openWrapUp(app)
   await doubleTap(app.button('Create next sprint'))
   await expect(app.heading('Sprint 2')).toBeVisible()
   await page.goto('/sprints')
-  await expect(getSprintCards(app)).toHaveText([/^Sprint 2/, /^Sprint 1.*60% done/])
+  await expect(getSprintCards(app)).toHaveText([/^Sprint 2/, /^Sprint 1/])
+})
+
+test('the old sprint still reads 60% after its tasks are carried', async ({ app, page }) => {
+  await openWrapUp(app)
+  await app.tap('Create next sprint')
+  await expect(app.heading('Sprint 2')).toBeVisible()
+  await page.goto('/sprints')
+  await expect(getSprintCards(app).last()).toHaveText(/^Sprint 1.*60% done/)
 })
 
 test('Undo returns to the old sprint with its tasks', async ({ app }) => {

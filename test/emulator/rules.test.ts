@@ -12,10 +12,10 @@ import {
 import { beforeEach, describe, test } from 'vitest'
 import { COLLECTIONS } from '@/types/records'
 import { buildStub, SAMPLE_RECORDS } from '../sync/sampleRecords'
-import { createOwner, signedOutDatabase, strangerDatabase, toDocument } from './rulesClient'
+import { createOwner, signedOutDatabase, otherUserDatabase, toDocument } from './rulesClient'
 
 const OTHER_CLIENTS = [
-  ['a stranger', strangerDatabase],
+  ['another user', otherUserDatabase],
   ['a signed-out client', signedOutDatabase],
 ]
 const PRIVILEGED_FIELDS = [

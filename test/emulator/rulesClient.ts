@@ -10,7 +10,7 @@ setLogLevel('silent')
 const environment = await initializeTestEnvironment({ projectId: process.env.GCLOUD_PROJECT })
 afterAll(() => environment.cleanup())
 
-export const strangerDatabase = environment.authenticatedContext('stranger').firestore()
+export const otherUserDatabase = environment.authenticatedContext('other-user').firestore()
 export const signedOutDatabase = environment.unauthenticatedContext().firestore()
 
 export function toDocument(record) {

@@ -17,7 +17,7 @@ function isResolved(member, tasks) {
   return !isOver(member, tasks) || !hasMovableTask
 }
 
-export function applyMoves(tasks, moves) {
+function applyMoves(tasks, moves) {
   return tasks.map((task) => {
     const move = moves.find(({ taskId }) => taskId === task.id)
     return move ? { ...task, assigneeId: move.assigneeId } : task

@@ -17,7 +17,7 @@ import { decodeTaskFile } from '@/utils/import/decodeTaskFile'
 import { MAX_TASK_FILE_MEGABYTES, parseTable } from '@/utils/import/parseTable'
 import { StepQuestion, type StepProps } from './StepPage'
 
-const FACTS = [
+const HELP_ITEMS = [
   {
     icon: Sparkles,
     text: 'Exports from Jira, Azure DevOps, Linear, GitHub Projects, GitLab, ClickUp, Asana, Trello, Taiga and Pivotal need no set-up. Nor does your own sheet.',
@@ -63,7 +63,7 @@ export function SourceStep({ targetName, error, dispatch }: Props): ReactNode {
           onPress={() => dispatch({ type: 'openStep', step: 'paste' })}
         />
         <Section title="Good to know">
-          {FACTS.map(({ icon, text }) => (
+          {HELP_ITEMS.map(({ icon, text }) => (
             <Row key={text} gap="md" style={styles.fact}>
               <Icon of={icon} size={18} colour="muted" />
               <Hint>{text}</Hint>

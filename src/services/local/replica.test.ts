@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
-import { aTask, storedValues, tablesOf } from '@test/builders'
+import { aTask, tablesOf } from '@test/builders'
 import { memoryStorage } from '@test/fakeDevice'
+import { serializeTables } from '@test/seedStorage'
 import { FORMAT_VERSION } from '@/constants/format'
 import { NO_LINK } from '@/types/replica'
 import { allEntries, bucketOf } from '@/utils/tables'
@@ -12,7 +13,7 @@ const TASK_IDS = ['a', 'b', 'c']
 const TABLES = tablesOf(TASK_IDS.map((id) => aTask(`Task ${id}`, 1, { id })))
 const ENTRIES = allEntries(TABLES, 'tasks')
 const LINK = { ownerId: 'owner', epoch: 0, cursors: { tasks: 100 } }
-const STORED_VALUES = { ...storedValues(TABLES), [LINK_KEY]: JSON.stringify(LINK) }
+const STORED_VALUES = { ...serializeTables(TABLES), [LINK_KEY]: JSON.stringify(LINK) }
 const BUCKET_A_KEY = bucketKey('tasks', bucketOf('a'))
 
 async function openReplica(storage) {

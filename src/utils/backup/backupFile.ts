@@ -52,15 +52,15 @@ function parseCollection(collection: Collection, inputs: readonly unknown[]): Pa
 
 /** Validates the whole file. One invalid record rejects it. */
 export function readBackup(bytes: Uint8Array): Parsed<Backup> {
-  const remedy = 'Choose a .json file saved with “Back up everything”.'
+  const recoveryHint = 'Choose a .json file saved with “Back up everything”.'
   const text = decodeUtf8(bytes)
-  if (text === null) return { ok: false, message: `This file is not UTF-8 text. ${remedy}` }
+  if (text === null) return { ok: false, message: `This file is not UTF-8 text. ${recoveryHint}` }
 
   const envelope = parseJson(envelopeSchema, text)
   if (!envelope) {
     return APP_MARKER.test(text)
       ? rejectAsDamaged('It is cut short, or it is no longer valid JSON.')
-      : { ok: false, message: `This is not a Loadline backup. ${remedy}` }
+      : { ok: false, message: `This is not a Loadline backup. ${recoveryHint}` }
   }
   if (typeof envelope.format === 'number' && envelope.format > FORMAT_VERSION) {
     return {

@@ -5,16 +5,12 @@ import type { Fields } from '@/types/tables'
 import { availabilityOf, basisOf, settledLines } from '@/utils/availability'
 import { getPersonDays, isAbsent } from '@/utils/personDays'
 import { isFinished } from '@/utils/sprintState'
-import { formerLines, workloadOf } from '@/utils/workload'
+import { formerLines, getMemberLoads } from '@/utils/workload'
 import { hasTasks } from './guards'
 
 type MemberSnapshot = SprintResult['members'][number]
 /** Keyed by member id. */
 type Snapshots = ReadonlyMap<string, MemberSnapshot>
-
-function getMemberLoads(plan: SprintPlan, today: IsoDate): readonly MemberLoad[] {
-  return workloadOf(plan, { today, isPro: true }).people
-}
 
 function indexSnapshots(snapshots: readonly MemberSnapshot[]): Snapshots {
   return new Map(snapshots.map((snapshot) => [snapshot.memberId, snapshot]))
@@ -36,7 +32,7 @@ function takeSnapshots(plan: SprintPlan, today: IsoDate): Snapshots {
 }
 
 /** Ignores `calculatedCapacity`, which only shows through `capacity`. */
-function haveEqualFigures(expected: Snapshots, actual: Snapshots): boolean {
+function areSnapshotsEqual(expected: Snapshots, actual: Snapshots): boolean {
   if (expected.size !== actual.size) return false
   return [...expected.values()].every(({ memberId, personDays, capacity, plannedLoad }) => {
     const other = actual.get(memberId)
@@ -48,7 +44,7 @@ function haveEqualFigures(expected: Snapshots, actual: Snapshots): boolean {
   })
 }
 
-function hasEnteredFigures({ capacity, capacitySource, load, plannedLoad }: MemberLoad): boolean {
+function hasEnteredValues({ capacity, capacitySource, load, plannedLoad }: MemberLoad): boolean {
   return load + plannedLoad > 0 || (capacitySource === 'typed' && capacity > 0)
 }
 
@@ -69,7 +65,7 @@ export function hasCompleteSnapshots(plan: SprintPlan, today: IsoDate): boolean 
 function isChangedByRoster(before: SprintPlan, after: SprintPlan, today: IsoDate): boolean {
   if (before.roster === after.roster) return false
   if (!before.sprint.calculated && isBackfilling(before)) return false
-  return !haveEqualFigures(takeSnapshots(before, today), takeSnapshots(after, today))
+  return !areSnapshotsEqual(takeSnapshots(before, today), takeSnapshots(after, today))
 }
 
 /** The members whose entry in `snapshots` must be added or recalculated from the calendar. */
@@ -86,7 +82,7 @@ function findStaleMemberIds(
 
   const stalePeople = getMemberLoads(after, today).filter((person) => {
     if (calculationEnabled) return true
-    if (!snapshots.has(person.member.id)) return acceptsNewMembers || hasEnteredFigures(person)
+    if (!snapshots.has(person.member.id)) return acceptsNewMembers || hasEnteredValues(person)
     const wasAbsent = previouslyAbsent.some(({ member }) => member.id === person.member.id)
     return datesChanged || (wasAbsent && !isAbsent(person))
   })

@@ -42,28 +42,28 @@ function shiftsIn(change: PlanChange, viewpoint: Viewpoint): LoadShift[] {
 export function stageEdits(
   before: Tables,
   edits: readonly Edit[],
-  moment: StageContext,
+  context: StageContext,
   intent: Intent = 'edit',
 ): Staged | Refusal {
-  const asked = resolveEdits(before, edits, moment.now)
+  const asked = resolveEdits(before, edits, context.now)
   if (!asked.ok) return refuse(asked.message)
   const edited = putEntries(before, asked.value.entries)
 
   let resultEdits: Edit[] = []
   if (intent !== 'restore') {
-    const refusal = guard(before, edited, asked.value.entries, moment.isPro)
+    const refusal = guard(before, edited, asked.value.entries, context.isPro)
     if (refusal) return refusal
-    const scope = { today: moment.today, skipFinished: moment.isPreview ?? false }
+    const scope = { today: context.today, skipFinished: context.isPreview ?? false }
     const changes = findChangedPlans(before, edited, asked.value.entries, scope)
-    resultEdits = keepResults(changes, edited, moment.today, intent === 'carry')
+    resultEdits = keepResults(changes, edited, context.today, intent === 'carry')
   }
-  const kept = resolveEdits(edited, resultEdits, moment.now)
+  const kept = resolveEdits(edited, resultEdits, context.now)
   if (!kept.ok) return refuse(kept.message)
 
   const tables = putEntries(edited, kept.value.entries)
   const entries = [...kept.value.entries, ...asked.value.entries]
   const shiftedPlans = findChangedPlans(before, tables, entries, {
-    today: moment.today,
+    today: context.today,
     skipFinished: true,
   })
   return {
@@ -71,6 +71,6 @@ export function stageEdits(
     tables,
     entries,
     inverse: [...asked.value.inverse, ...kept.value.inverse],
-    shifts: shiftedPlans.flatMap((change) => shiftsIn(change, moment)),
+    shifts: shiftedPlans.flatMap((change) => shiftsIn(change, context)),
   }
 }

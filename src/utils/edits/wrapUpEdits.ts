@@ -8,7 +8,7 @@ import type { SprintDraft } from '@/utils/nextSprint'
 import { planOf, teamSprintsOf } from '@/utils/plans'
 import { isFinished } from '@/utils/sprintState'
 import { putEntries } from '@/utils/tables'
-import { workloadOf } from '@/utils/workload'
+import { getMemberLoads } from '@/utils/workload'
 import { typedCapacity } from './allocationEdits'
 import { edit } from './recordEdits'
 import { taskMoves } from './taskEdits'
@@ -38,10 +38,6 @@ export function getSuccessorSprints(tables: Tables, sprint: Sprint, today: IsoDa
   )
 }
 
-function getMemberLoads(plan: SprintPlan | null, today: IsoDate): readonly MemberLoad[] {
-  return plan ? workloadOf(plan, { today, isPro: true }).people : []
-}
-
 /** Null when `nextSprint` already has a capacity, because a wrap-up never overwrites one. */
 export function getInheritedCapacity(
   tables: Tables,
@@ -49,7 +45,8 @@ export function getInheritedCapacity(
   nextSprint: NextSprint,
   today: IsoDate,
 ): InheritedCapacity | null {
-  const nextLoads = getMemberLoads(planOf(tables, nextSprint.id), today)
+  const nextPlan = planOf(tables, nextSprint.id)
+  const nextLoads = nextPlan ? getMemberLoads(nextPlan, today) : []
   if (nextLoads.some((person) => person.capacitySource !== 'unset')) return null
   const { sprint, roster } = sourcePlan
   const { unit } = nextSprint.fields

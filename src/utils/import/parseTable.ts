@@ -17,7 +17,7 @@ import { detectSource, HEADERLESS_SOURCE } from './vocabulary/sources'
 import { STATUS_TERMS } from './vocabulary/values'
 
 export const MAX_TASK_FILE_MEGABYTES = 20
-export const MAX_TASK_ROWS = 5000
+const MAX_TASK_ROWS = 5000
 
 const MAX_HEADER_LENGTH = 100
 const CHECKBOX = /^\[([ x])\]\s+/i
@@ -81,12 +81,12 @@ function findHeaderlessDelimiter(text: string): string | null {
   return [';', ',', '|'].find(isDelimiter) ?? null
 }
 
-/** Removes a bullet or number, and turns a ticked Markdown checkbox into a status cell. */
+/** Removes a bullet or number, and turns a checked Markdown checkbox into a status cell. */
 function parseListItem({ number, cells: [line = ''] }: Row): Row {
   const item = removeListMarker(line)
   const title = item.replace(CHECKBOX, '')
-  const isTicked = CHECKBOX.exec(item)?.[1]?.toLowerCase() === 'x'
-  return { number, cells: isTicked ? [title, '', '', 'Done'] : [title] }
+  const isChecked = CHECKBOX.exec(item)?.[1]?.toLowerCase() === 'x'
+  return { number, cells: isChecked ? [title, '', '', 'Done'] : [title] }
 }
 
 function rejectInput(message: string): ReadFailure {

@@ -41,7 +41,7 @@ function isTotalRow(row: Row, table: TaskTable, { columns }: ReadOptions): boole
 }
 
 /** Returns why a row does not describe a work item at all, or null when it does. */
-function findStructuralProblem(
+function findSkipReason(
   row: Row,
   title: string,
   table: TaskTable,
@@ -100,6 +100,6 @@ export function readRow(row: Row, table: TaskTable, options: ReadOptions): RowRe
     sprint: isBlankCell(sprint) ? '' : sprint,
     warnings: warnings.filter((warning) => warning !== null),
   }
-  const skipReason = findStructuralProblem(row, title, table, options) ?? status.skipReason
+  const skipReason = findSkipReason(row, title, table, options) ?? status.skipReason
   return { task, status, skipReason }
 }

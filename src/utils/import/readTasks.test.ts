@@ -236,7 +236,7 @@ describe('rejected input', () => {
     ['Latin-1', Buffer.from('Título', 'latin1'), /not UTF-8.*CSV UTF-8.*paste/],
     ['UTF-16', Buffer.from('\ufeffTitle', 'utf16le'), /not UTF-8/],
     ['UTF-16 without a BOM', Buffer.from('Title', 'utf16le'), /not UTF-8/],
-  ])('%s gives the cause and the remedy', (_, bytes, message) => {
+  ])('%s gives the cause and a recovery hint', (_, bytes, message) => {
     expect(decodeTaskFile(bytes).message).toMatch(message)
   })
 })
