@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { createTaskChoices, reduceTaskChoices, resolveTask } from './taskChoices'
 
-const TASK = { id: 'task', estimate: 8, unit: null }
+const TASK = { id: 'task', estimate: 8, unit: null, source: null, key: null }
 
 function resolveAfter(actions, nextUnit = 'points') {
   return resolveTask(
@@ -33,6 +33,29 @@ describe('the destination', () => {
       { type: 'setAllDestinations', destination: 'backlog' },
     ])
     expect(destination).toBe('backlog')
+  })
+})
+
+describe('with tasks in the next sprint', () => {
+  const ticket = { ...TASK, source: 'Jira', key: 'PAY-2' }
+  const resolveWithCopy = (task, choices = createTaskChoices(0)) =>
+    resolveTask(choices, task, 'points', 'points', [{ ...task, id: 'copy' }])
+
+  it('a ticket that is already there stays', () => {
+    expect(resolveWithCopy(ticket)).toMatchObject({
+      destination: 'currentSprint',
+      isInNextSprint: true,
+    })
+  })
+
+  it('a ticket that is already there follows a choice for that task', () => {
+    const action = { type: 'setDestination', taskId: 'task', destination: 'backlog' }
+    const choices = reduceTaskChoices(createTaskChoices(0), action)
+    expect(resolveWithCopy(ticket, choices).destination).toBe('backlog')
+  })
+
+  it('a task without a key is carried', () => {
+    expect(resolveWithCopy(TASK).destination).toBe('nextSprint')
   })
 })
 

@@ -1,6 +1,8 @@
+import { weakMapMemoize } from 'reselect'
 import type { Parsed, Unit } from '@/types/fields'
 import type { Task } from '@/types/records'
 import { needsNewEstimate } from './edits/taskEdits'
+import { getTicketId } from './import/keys'
 import { parseNumber } from './validate'
 
 /** Where a wrap-up puts an unfinished task. */
@@ -22,6 +24,8 @@ export type TaskChoiceAction =
 export type ResolvedTask = {
   task: Task
   destination: Destination
+  /** The next sprint already has a task for the same tracker ticket. */
+  isInNextSprint: boolean
   /** The value of the estimate input. */
   estimateText: string
   /** The estimate in the next sprint; null when its unit differs and none has been entered. */
@@ -56,17 +60,23 @@ export function reduceTaskChoices(choices: TaskChoices, action: TaskChoiceAction
   }
 }
 
+const collectTicketIds = weakMapMemoize((tasks: readonly Task[]) => new Set(tasks.map(getTicketId)))
+
 /**
  * Applies `choices` to `task`. `nextUnit` is null when there is no next sprint, and a task that
- * was to be carried then goes to the backlog.
+ * was to be carried then goes to the backlog. A task whose ticket is in `nextTasks` ignores
+ * `defaultDestination` and stays, because moving it would plan the ticket twice.
  */
 export function resolveTask(
   choices: TaskChoices,
   task: Task,
   currentUnit: Unit,
   nextUnit: Unit | null,
+  nextTasks: readonly Task[] = [],
 ): ResolvedTask {
-  const selected = choices.destinations.get(task.id) ?? choices.defaultDestination
+  const isInNextSprint = task.key !== null && collectTicketIds(nextTasks).has(getTicketId(task))
+  const defaultDestination = isInNextSprint ? 'currentSprint' : choices.defaultDestination
+  const selected = choices.destinations.get(task.id) ?? defaultDestination
   const destination = selected === 'nextSprint' && nextUnit === null ? 'backlog' : selected
   const unit = nextUnit ?? currentUnit
   const isEstimateRequired = needsNewEstimate({ ...task, unit: currentUnit }, unit)
@@ -74,5 +84,5 @@ export function resolveTask(
   const estimateText = choices.estimateTexts.get(getEstimateKey(unit, task.id)) ?? defaultText
   const effectiveText = estimateText.trim() || defaultText
   const estimate = effectiveText === '' ? null : parseNumber(effectiveText)
-  return { task, destination, estimateText, estimate }
+  return { task, destination, isInNextSprint, estimateText, estimate }
 }

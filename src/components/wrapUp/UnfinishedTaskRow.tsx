@@ -26,6 +26,7 @@ type Props = {
   plan: SprintPlan
   task: Task
   destination: Destination
+  isInNextSprint: boolean
   /** The unit of `estimateText`, which is the next sprint's. */
   unit: Unit
   estimateText: string
@@ -52,6 +53,7 @@ export const UnfinishedTaskRow = memo(function UnfinishedTaskRow(props: Props): 
         <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * textScale }]}>
           <AppText type="strong">{task.title}</AppText>
           <Hint>{details.join(' · ')}</Hint>
+          {props.isInNextSprint && <Hint>Already in the next sprint</Hint>}
         </View>
         <Row wrap>
           {destination === 'nextSprint' && (

@@ -28,20 +28,21 @@ export function UnfinishedTasksSection({ plan, form }: Props): ReactNode {
 
   const pickerItem = resolvedTasks.find(({ task }) => task.id === pickerTaskId)
   const totalText = amountText(totalEstimate(resolvedTasks.map(({ task }) => task)), sprint.unit)
+  const bulkTasks = resolvedTasks.filter(({ isInNextSprint }) => !isInNextSprint)
   const destinations: Destination[] = nextSprint
     ? ['nextSprint', 'backlog', 'currentSprint']
     : ['backlog', 'currentSprint']
 
   return (
     <Section title={`Unfinished · ${counted(resolvedTasks.length, 'task')} · ${totalText}`}>
-      {resolvedTasks.length > 1 && (
+      {bulkTasks.length > 1 && (
         <Row wrap role="radiogroup" aria-label="All unfinished tasks">
           {destinations.map((destination) => (
             <Chip
               key={destination}
               role="radio"
               label={DESTINATION_LABELS[destination].bulk}
-              checked={resolvedTasks.every((resolved) => resolved.destination === destination)}
+              checked={bulkTasks.every((resolved) => resolved.destination === destination)}
               onPress={() => dispatch({ type: 'setAllDestinations', destination })}
             />
           ))}
@@ -50,12 +51,13 @@ export function UnfinishedTasksSection({ plan, form }: Props): ReactNode {
       <PagedRows
         items={resolvedTasks}
         pageSize={PAGE_SIZE}
-        draw={({ task, destination, estimateText, estimate }) => (
+        draw={({ task, destination, isInNextSprint, estimateText, estimate }) => (
           <UnfinishedTaskRow
             key={task.id}
             plan={plan}
             task={task}
             destination={destination}
+            isInNextSprint={isInNextSprint}
             unit={nextSprint?.fields.unit ?? sprint.unit}
             estimateText={estimateText}
             errorMessage={destination === 'nextSprint' && estimate ? problemOf(estimate) : null}
