@@ -124,15 +124,17 @@ export function reduceImport(state: ImportState, action: ImportAction): ImportSt
   }
 }
 
-/** Every row starts ticked, except a ticket that would enter the backlog while a sprint holds it. */
+/**
+ * Every row is selected by default, except a task that was carried out of the target sprint, and a
+ * ticket that would enter the backlog while a sprint holds it.
+ */
 export function isChangeSelected(
   change: TaskChange,
   rowSelection: ImportState['rowSelection'],
   sprintId: string | null,
 ): boolean {
-  return (
-    rowSelection.get(change.imported.row) ?? (sprintId !== null || change.otherSprintName === null)
-  )
+  const isDuplicate = change.isCarriedOver || (sprintId === null && change.otherSprintName !== null)
+  return rowSelection.get(change.imported.row) ?? !isDuplicate
 }
 
 /** Whether leaving the screen would discard something that the planner typed or chose. */

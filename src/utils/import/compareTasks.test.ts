@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest'
-import { aSprint, aTask, TODAY } from '@test/builders'
+import { aSprint, aTask, committed, PRO, summaryIn, TODAY } from '@test/builders'
 import { buildTables, buildTicket, formatJira, getTasks, runImport } from '@test/importFlow'
 import { tasksIn } from '@/utils/backlog'
+import { deletion, edit } from '@/utils/edits/recordEdits'
 import { describeChange, isRetitled, listWarnings } from './describeChange'
 
 const OTHER_SPRINT = aSprint({ id: 'other', name: 'Sprint 2' })
@@ -163,5 +164,32 @@ describe('tasks that left the file', () => {
   test('move to the backlog only when ticked', () => {
     const actions = [{ type: 'selectStaleTasks', taskIds: ['A-4'], isSelected: true }]
     expect(getTasks(runImport(tables, text, { actions }), null)).toMatchObject([{ id: 'A-4' }])
+  })
+})
+
+describe('a refresh of a wrapped-up sprint', () => {
+  const csv = formatJira('A-1,Login,8,,To Do')
+
+  function carryTicket(sprintId) {
+    const tables = buildTables(OTHER_SPRINT, buildTicket('A-1', 'Login', 8))
+    return committed(tables, [edit('tasks', 'A-1', { sprintId })], PRO, 'carry')
+  }
+
+  test.each([
+    ['to the next sprint', 'other', csv],
+    ['to the backlog', null, csv],
+    ['and has no key in the file', 'other', 'Task,Points\nLogin,8'],
+  ])('does not bring back a task that was carried %s', (_, sprintId, text) => {
+    expect(runImport(carryTicket(sprintId), text).edits).toEqual([])
+  })
+
+  test('counts a ticket once if it was carried and then deleted', () => {
+    const tables = committed(carryTicket('other'), [deletion('tasks', 'A-1')])
+    expect(summaryIn(runImport(tables, csv).tables).workload.planned).toBe(8)
+  })
+
+  test('says why the row is not selected', () => {
+    const [change] = runImport(carryTicket('other'), csv).review.changes
+    expect(listWarnings(change)).toEqual(['Carried over, and already counted here'])
   })
 })

@@ -3,7 +3,8 @@ import type { Task } from '@/types/records'
 import type { Fields, Tables } from '@/types/tables'
 import { backlogOf, tasksIn } from '@/utils/backlog'
 import { needsNewEstimate } from '@/utils/edits/taskEdits'
-import { memberOf, plansOf, sprintsOf } from '@/utils/plans'
+import { memberOf, planOf, plansOf, sprintsOf } from '@/utils/plans'
+import { findEntry, isStub } from '@/utils/tables'
 import { getTicketId } from './keys'
 import { matchTasks, type Comparable } from './matchTasks'
 import { cleanText, quoteCell } from './text'
@@ -22,6 +23,8 @@ export type TaskChange = {
   fields: Fields<'tasks'>
   /** The name of another sprint that holds the same ticket. That task is not changed. */
   otherSprintName: string | null
+  /** The task was carried out of the target sprint, where it still counts as planned. */
+  isCarriedOver: boolean
 }
 
 /** A task from an earlier import that the selected rows no longer include. */
@@ -102,6 +105,15 @@ function indexSprintNames(tables: Tables): Map<string | null, string> {
   return names
 }
 
+/** Returns the tasks that were carried out of `sprintId`, including those deleted since. */
+function listCarriedTasks(tables: Tables, sprintId: string | null): Task[] {
+  const plan = sprintId === null ? null : planOf(tables, sprintId)
+  return (plan?.carried ?? []).flatMap(({ taskId }) => {
+    const task = findEntry(tables, 'tasks', taskId)?.record
+    return task && !isStub(task) ? task : []
+  })
+}
+
 function listStaleTasks(unmatched: readonly Task[], { tasks, skipped }: TaskReading): StaleTask[] {
   const sources = new Set(tasks.map(({ source }) => source))
   const reasonsByKey = new Map([
@@ -129,9 +141,20 @@ export function compareTasks(tables: Tables, input: ComparisonInput): Comparison
     item,
     assignee: memberOf(tables, item.assigneeId)?.name ?? null,
   })
+  const comparableRows = rows.map((item) => ({
+    item,
+    assignee: getAssignee(item)?.name ?? item.assignee,
+  }))
   const matches = matchTasks(
-    rows.map((item) => ({ item, assignee: getAssignee(item)?.name ?? item.assignee })),
+    comparableRows,
     taskLists.map((tasks) => tasks.map(toComparable)),
+  )
+
+  const carriedTasks = listCarriedTasks(tables, sprintId)
+  const carriedIds = new Set(carriedTasks.map(({ id }) => id))
+  const carriedMatches = matchTasks(
+    comparableRows.filter(({ item }) => !matches.has(item)),
+    [carriedTasks.map(toComparable)],
   )
 
   const sprintNames = indexSprintNames(tables)
@@ -149,6 +172,7 @@ export function compareTasks(tables: Tables, input: ComparisonInput): Comparison
       assignee,
       fields,
       otherSprintName,
+      isCarriedOver: existing ? carriedIds.has(existing.id) : carriedMatches.has(imported),
     }
   })
 

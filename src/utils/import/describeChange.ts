@@ -36,7 +36,8 @@ function describeUpdate(
   return lines
 }
 
-export function listWarnings({ imported, otherSprintName }: TaskChange): string[] {
+export function listWarnings({ imported, otherSprintName, isCarriedOver }: TaskChange): string[] {
+  if (isCarriedOver) return ['Carried over, and already counted here', ...imported.warnings]
   return otherSprintName === null
     ? imported.warnings
     : [`Also in ${otherSprintName}, which stays as it is`, ...imported.warnings]

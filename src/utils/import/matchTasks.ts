@@ -48,6 +48,7 @@ export function matchTasks(
   taskLists: readonly (readonly Comparable<Task>[])[],
 ): Map<ImportedTask, Task> {
   const matches = new Map<ImportedTask, Task>()
+  if (taskLists.every((tasks) => tasks.length === 0)) return matches
   const matchedTasks = new Set<Task>()
 
   function runPass(
