@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import Papa from 'papaparse'
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import {
   aMember,
   anAllocation,
@@ -78,6 +78,25 @@ test('no cell of the CSV starts like a formula', () => {
     expect(cells.filter((cell) => /^[=+\-@\t\r]/.test(cell))).toEqual([])
   })
 })
+
+describe.each([';=1+1;', ';"=1+1', ";'=1+1", '\t@A1', '\n-1+1'])(
+  'a title that contains %j',
+  (text) => {
+    const emptySprint = [aTeam(), aSprint()]
+    const task = aTask(`Login${text}`, 1, { source: 'Jira', key: 'K;=1+1;' })
+    const tables = tablesOf([...emptySprint, task])
+    const csv = formatTasksCsv(planOf(tables, 'sprint'))
+
+    test('gives no formula when the CSV is split on semicolons or tabs', () => {
+      expect(csv.split(/[;\t\n]/).filter((cell) => /^"*[=+\-@]/.test(cell))).toEqual([])
+    })
+
+    test('imports back unchanged', () => {
+      const imported = runImport(tablesOf(emptySprint), csv).tables
+      expect(listTaskFields(imported)).toEqual(listTaskFields(tables))
+    })
+  },
+)
 
 const peopleCsv = formatPeopleCsv(
   summaryIn(

@@ -1,16 +1,15 @@
 import Papa from 'papaparse'
 import type { SprintPlan, SprintSummary } from '@/types/plan'
-import { FORMULA_PREFIX } from '@/utils/import/text'
+import { addFormulaGuard } from '@/utils/import/text'
 import { percentText, STATUS_NAMES } from '@/utils/words'
 
 type Cell = string | number | null
 
-/** Every text cell is quoted, so that a spreadsheet that splits on ";" finds no formula inside one. */
 function formatCsv(rows: Cell[][]): string {
-  const csv = Papa.unparse(rows, {
-    quotes: (cell) => typeof cell === 'string',
-    escapeFormulae: FORMULA_PREFIX,
-  })
+  const guardedRows = rows.map((cells) =>
+    cells.map((cell) => (typeof cell === 'string' ? addFormulaGuard(cell) : cell)),
+  )
+  const csv = Papa.unparse(guardedRows, { quotes: (cell) => typeof cell === 'string' })
   return `${csv}\r\n`
 }
 

@@ -7,13 +7,21 @@ const WHITESPACE_OR_CONTROL = /[\s\u0000-\u001f\u007f]+/g
 const LIST_MARKER = /^\s*(?:[-*+–—]\s+|[•◦▪·]\s*|\d{1,4}[.)]\s+)/
 
 /**
- * Text that a spreadsheet would evaluate. Leading apostrophes match too, so that adding one on
- * export and removing one on import are exact inverses.
+ * Where a spreadsheet can start a cell. One that splits on semicolons or tabs ignores the quotes of
+ * a comma-separated file. Apostrophes match too, so that the two guard functions are exact inverses.
  */
-export const FORMULA_PREFIX = /^'*[=+\-@＝＋－＠]/
+const CELL_START = /((?:^|[;\t\r\n])['"]*)/.source
+const FORMULA_SIGN = /([=+\-@＝＋－＠])/.source
+const FORMULA = new RegExp(`${CELL_START}${FORMULA_SIGN}`, 'g')
+const GUARDED_FORMULA = new RegExp(`${CELL_START}'${FORMULA_SIGN}`, 'g')
+
+/** Inserts an apostrophe before each part of `cell` that a spreadsheet could evaluate. */
+export function addFormulaGuard(cell: string): string {
+  return cell.replace(FORMULA, "$1'$2")
+}
 
 export function removeFormulaGuard(cell: string): string {
-  return cell.startsWith("'") && FORMULA_PREFIX.test(cell) ? cell.slice(1) : cell
+  return cell.replace(GUARDED_FORMULA, '$1$2')
 }
 
 /** Returns `text` as one NFC line without control or invisible characters. */
