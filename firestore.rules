@@ -132,11 +132,18 @@ service cloud.firestore {
 
     // Rules cannot iterate, so list items are validated by the clients that read them.
     function isSprintResult(data) {
-      return hasOnlyFields(data, ['sprintId', 'basis', 'members', 'carried'])
+      return hasOnlyFields(data, ['sprintId', 'basis', 'members'])
         && isId(data.sprintId)
         && (data.basis == null || (data.basis is string && data.basis.size() <= 120))
-        && data.members is list
-        && data.carried is list;
+        && data.members is list;
+    }
+
+    function isCarriedTask(data) {
+      return hasOnlyFields(data, ['sprintId', 'taskId', 'assigneeId', 'estimate'])
+        && isId(data.sprintId)
+        && isId(data.taskId)
+        && (data.assigneeId == null || isId(data.assigneeId))
+        && isBetween(data.estimate, 0, 9999);
     }
 
     function isSettings(data) {
@@ -147,10 +154,11 @@ service cloud.firestore {
     }
 
     function isStub(data) {
-      return hasOnlyFields(data, ['purged', 'parentId'])
+      return hasOnlyFields(data, ['purged', 'parentId', 'personId'])
         && data.purged == true
         && data.deleted == true
-        && (data.parentId == null || isId(data.parentId));
+        && (data.parentId == null || isId(data.parentId))
+        && (!('personId' in data) || isId(data.personId));
     }
 
     function hasValidFields(collection, id, data) {
@@ -163,6 +171,7 @@ service cloud.firestore {
         : collection == 'teams' ? isTeam(data)
         : collection == 'holidays' ? isHoliday(data)
         : collection == 'timeOff' ? isTimeOff(data)
+        : collection == 'carriedTasks' ? isCarriedTask(data)
         : collection == 'sprintResults' && isSprintResult(data);
     }
 
@@ -207,7 +216,7 @@ service cloud.firestore {
         function isOwnCollection() {
           return isOwner() && collection in [
             'teams', 'members', 'sprints', 'allocations', 'tasks',
-            'holidays', 'timeOff', 'sprintResults', 'settings'
+            'holidays', 'timeOff', 'sprintResults', 'carriedTasks', 'settings'
           ];
         }
 

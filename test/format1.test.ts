@@ -27,7 +27,7 @@ function summarizeSprint({ tables }, name, viewpoint = PRO) {
   return summaryIn(tables(), viewpoint, id)
 }
 
-test('the store opens with every field of its 26 records', async () => {
+test('the store opens with every field of its 27 records', async () => {
   const { tables } = await openStore()
   const expected = Object.entries(STORE)
     .filter(([key]) => key.startsWith('loadline.records.'))
@@ -36,7 +36,7 @@ test('the store opens with every field of its 26 records', async () => {
         .flat()
         .map((record) => ({ collection: key.split('.')[2], record })),
     )
-  expect(expected).toHaveLength(26)
+  expect(expected).toHaveLength(27)
   expect(
     expected.map(({ collection, record }) => findEntry(tables(), collection, record.id)),
   ).toMatchObject(expected)
@@ -59,11 +59,11 @@ test('the store keeps its link to the account', async () => {
   })
 })
 
-test('the backup opens with every field of its 22 undeleted records', () => {
+test('the backup opens with every field of its 23 undeleted records', () => {
   const expected = Object.values(JSON.parse(BACKUP_BYTES).records)
     .flat()
     .filter(({ deleted }) => !deleted)
-  expect(expected).toHaveLength(22)
+  expect(expected).toHaveLength(23)
   const records = Object.values(readBackup(BACKUP_BYTES).value.records).flat()
   expect(expected.map(({ id }) => records.find((record) => record.id === id))).toMatchObject(
     expected,

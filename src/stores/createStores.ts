@@ -36,8 +36,9 @@ export function createStores(services: Services): Stores {
     today: today.getState().today,
     isPro: billing.getState().isPro,
   })
-  const planner = createPlannerStore({ device, replica, notices, viewpoint })
   const sync = createSyncStore({ services, replica, notices })
+  const isOwnerSignedIn = (): boolean => sync.getState().user?.uid === replica.state().link.ownerId
+  const planner = createPlannerStore({ device, replica, notices, viewpoint, isOwnerSignedIn })
 
   return {
     services,

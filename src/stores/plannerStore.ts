@@ -6,6 +6,7 @@ import type { Edit, Tables } from '@/types/tables'
 import { overCapacityText, worsens } from '@/utils/alerts'
 import { refuse } from '@/utils/commit/guards'
 import { stageEdits, type Intent, type Staged } from '@/utils/commit/stageEdits'
+import { findEntry } from '@/utils/tables'
 import { limitPassed, PAYWALL_REASONS } from '@/utils/tier'
 import type { NoticeState } from './noticeStore'
 
@@ -35,10 +36,12 @@ type Parts = {
   replica: Replica
   notices: StoreApi<NoticeState>
   viewpoint: () => Viewpoint
+  /** Whether the account that owns the records is signed in. */
+  isOwnerSignedIn: () => boolean
 }
 
 export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
-  const { device, replica, notices, viewpoint } = parts
+  const { device, replica, notices, viewpoint, isOwnerSignedIn } = parts
   const { notify, warn } = notices.getState()
   let release: Unsubscribe | undefined
 
@@ -76,10 +79,25 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
 
   /** Undo may bring back more than Free allows, but never more than there was. */
   function revert(inverse: readonly Edit[], original: Tables): void {
-    const staged = viewpoint().isPro ? null : stage(inverse, 'restore')
+    const staged = viewpoint().isPro ? null : stage(inverse, 'undo')
     const limit = staged?.ok ? limitPassed(original, staged.tables) : null
     if (limit) notify({ message: PAYWALL_REASONS[limit] })
-    else commit(inverse, { intent: 'restore' })
+    else commit(inverse, { intent: 'undo' })
+  }
+
+  /**
+   * Removes the records that the restore created, instead of deleting them. An account may hold the
+   * same ids, and tombstones would delete its records at the next sign-in.
+   */
+  function revertSignedOutRestore({ entries, inverse }: Staged, original: Tables): void {
+    replica.remove(
+      entries.filter(({ collection, record }) => !findEntry(original, collection, record.id)),
+    )
+    const remainingEdits = inverse.filter(({ collection, id }) =>
+      findEntry(original, collection, id),
+    )
+    warn(null)
+    revert(remainingEdits, original)
   }
 
   const commit: PlannerState['commit'] = (edits, { intent, undoable, quiet } = {}) => {
@@ -92,7 +110,12 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
     const before = replica.state().tables
     replica.apply(entries)
     alert(shifts)
-    const undo = (): void => revert(inverse, before)
+    const isSignedOutRestore = intent === 'restore' && !isOwnerSignedIn()
+    const undo = (): void => {
+      if (!isSignedOutRestore) revert(inverse, before)
+      else if (!isOwnerSignedIn()) revertSignedOutRestore(staged, before)
+      else notify({ message: 'This restore cannot be undone now that it has joined your account.' })
+    }
     if (undoable) notify({ message: undoable, action: { label: 'Undo', run: undo } })
     return { ok: true, undo }
   }

@@ -1,6 +1,7 @@
 import type { IsoDate } from './fields'
 import type {
   Allocation,
+  CarriedTask,
   Holiday,
   Member,
   Sprint,
@@ -35,7 +36,7 @@ export type SprintPlan = {
   tasks: readonly Task[]
   result: SprintResult | null
   /** Work that was carried out of the sprint and has not come back. */
-  carried: SprintResult['carried']
+  carried: readonly CarriedTask[]
 }
 
 export type Utilization = {

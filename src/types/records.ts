@@ -143,10 +143,15 @@ const sprintResultSchema = v.object({
       plannedLoad: amountSchema,
     }),
   ),
-  /** Unfinished work that left the sprint, as it stood there. */
-  carried: v.array(
-    v.object({ taskId: idSchema, assigneeId: v.nullable(idSchema), estimate: amountSchema }),
-  ),
+})
+
+/** An unfinished task that left a sprint, with the assignee and estimate that it had there. */
+const carriedTaskSchema = v.object({
+  ...base,
+  sprintId: idSchema,
+  taskId: idSchema,
+  assigneeId: v.nullable(idSchema),
+  estimate: amountSchema,
 })
 
 const settingsSchema = v.object({
@@ -164,6 +169,8 @@ export const stubSchema = v.object({
   purged: v.literal(true),
   /** The parent whose deletion took the record along; null if it was deleted by itself. */
   parentId: v.nullable(idSchema),
+  /** A member's `personId`, without which their time off would have no parent. */
+  personId: v.optional(idSchema),
 })
 
 export type Team = v.InferOutput<typeof teamSchema>
@@ -174,6 +181,7 @@ export type Task = v.InferOutput<typeof taskSchema>
 export type Holiday = v.InferOutput<typeof holidaySchema>
 export type TimeOff = v.InferOutput<typeof timeOffSchema>
 export type SprintResult = v.InferOutput<typeof sprintResultSchema>
+export type CarriedTask = v.InferOutput<typeof carriedTaskSchema>
 export type Settings = v.InferOutput<typeof settingsSchema>
 export type Stub = v.InferOutput<typeof stubSchema>
 
@@ -186,6 +194,7 @@ export type Records = {
   holidays: Holiday
   timeOff: TimeOff
   sprintResults: SprintResult
+  carriedTasks: CarriedTask
   settings: Settings
 }
 
@@ -201,6 +210,7 @@ export const SCHEMAS: { [C in Collection]: v.GenericSchema<unknown, Records[C]> 
   holidays: holidaySchema,
   timeOff: timeOffSchema,
   sprintResults: sprintResultSchema,
+  carriedTasks: carriedTaskSchema,
   settings: settingsSchema,
 }
 

@@ -36,6 +36,8 @@ export type Replica = {
   close: () => void
   /** The one way in, for the planner's edits and for records from the server. */
   apply: (entries: readonly Entry[]) => void
+  /** Removes records without a tombstone. Only for records that were never uploaded. */
+  remove: (entries: readonly Entry[]) => void
   /** Stored after the entries applied before it. */
   relink: (changes: Partial<Link>) => void
   /** Removes every record, and whatever was set aside. A restart finishes an interrupted erase. */

@@ -21,5 +21,11 @@ export type Fields<C extends Collection> = Partial<Omit<Records[C], 'id' | 'upda
 
 /** The fields to change in one record. An unknown id creates the record. */
 export type Edit = {
-  [C in Collection]: { collection: C; id: string; fields: Fields<C> }
+  [C in Collection]: {
+    collection: C
+    id: string
+    fields: Fields<C>
+    /** Used instead of the current time. The record is then written even if no field changes. */
+    timestamp?: number
+  }
 }[Collection]

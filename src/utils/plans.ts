@@ -4,6 +4,7 @@ import type { Roster, SprintPlan } from '@/types/plan'
 import {
   DEFAULT_SETTINGS,
   type Allocation,
+  type CarriedTask,
   type Holiday,
   type Member,
   type Settings,
@@ -99,9 +100,10 @@ const buildPlan = weakMapMemoize(
     allocations: readonly Allocation[],
     tasks: readonly Task[],
     result: SprintResult | null,
+    carriedTasks: readonly CarriedTask[],
   ): SprintPlan => {
     const memberIds = new Set(roster.members.map((member) => member.id))
-    const taskIds = new Set(result?.carried.length ? tasks.map((task) => task.id) : [])
+    const taskIds = new Set(carriedTasks.length > 0 ? tasks.map((task) => task.id) : [])
     const seen = tasks.map((task) => {
       const onTeam = task.assigneeId === null || memberIds.has(task.assigneeId)
       const inUnit = (task.unit ?? sprint.unit) === sprint.unit
@@ -113,7 +115,7 @@ const buildPlan = weakMapMemoize(
       allocations: new Map(allocations.map((allocation) => [allocation.memberId, allocation])),
       tasks: seen.sort(bySortIndex),
       result,
-      carried: result?.carried.filter((work) => !taskIds.has(work.taskId)) ?? [],
+      carried: carriedTasks.filter(({ taskId }) => !taskIds.has(taskId)),
     }
   },
 )
@@ -129,6 +131,7 @@ export function planOf(tables: Tables, sprintId: string): SprintPlan | null {
     childrenOf(tables, 'allocations', sprintId),
     childrenOf(tables, 'tasks', sprintId),
     childrenOf(tables, 'sprintResults', sprintId)[0] ?? null,
+    childrenOf(tables, 'carriedTasks', sprintId),
   )
 }
 

@@ -39,7 +39,7 @@ test('replaces an expired record with a pending stub that has the same updatedAt
 describe('children', () => {
   test('of a team are all purged', () => {
     expect(listPurgedCollections([deletion('teams', 'team')]).join(' ')).toBe(
-      'allocations holidays members sprintResults sprints tasks teams timeOff',
+      'allocations carriedTasks holidays members sprintResults sprints tasks teams timeOff',
     )
   })
 
@@ -67,6 +67,15 @@ describe('children', () => {
     const linkedMember = aMember('Asha', { id: 'linked', teamId: 'other', personId: 'asha' })
     const edits = [aTeam({ id: 'other' }), linkedMember, deletion('members', 'asha')]
     expect(listPurgedCollections(edits)).toEqual(['allocations', 'members'])
+  })
+
+  test('include the time off of an unlinked member who was purged without cascade', () => {
+    const member = aMember('Asha', { personId: 'person', deleted: true })
+    const tables = tablesOf([aTeam(), member, someTimeOff('person', '2027-03-04')])
+    const purged = putEntries(tables, buildPurgeEntries(tables, EXPIRY_TIME, { cascade: false }))
+    expect(buildPurgeEntries(purged, EXPIRY_TIME, CASCADE)).toMatchObject([
+      { collection: 'timeOff' },
+    ])
   })
 
   test('are kept while their parent has not arrived', () => {

@@ -14,6 +14,7 @@ const PARENT_OF: { [C in Collection]: (record: Records[C]) => string | null } = 
   holidays: (holiday) => holiday.teamId,
   timeOff: (timeOff) => timeOff.personId,
   sprintResults: (result) => result.sprintId,
+  carriedTasks: (carriedTask) => carriedTask.sprintId,
   settings: () => null,
 }
 
@@ -112,6 +113,19 @@ export function putEntries(tables: Tables, entries: readonly Entry[]): Tables {
   let next = tables
   for (const [collection, group] of groupBy(entries, (entry) => entry.collection)) {
     next = { ...next, [collection]: putInTable<Collection>(next[collection], collection, group) }
+  }
+  return next
+}
+
+/** Returns `tables` without the records of `entries`. It rebuilds each affected table. */
+export function removeEntries(tables: Tables, entries: readonly Entry[]): Tables {
+  let next = tables
+  for (const [collection, group] of groupBy(entries, (entry) => entry.collection)) {
+    const removedIds = new Set(group.map(({ record }) => record.id))
+    const remaining = allEntries(tables, collection).filter(
+      ({ record }) => !removedIds.has(record.id),
+    )
+    next = putEntries({ ...next, [collection]: EMPTY_TABLE }, remaining)
   }
   return next
 }

@@ -9,7 +9,7 @@ import {
 } from '@/constants/limits'
 import { STATUSES, THEMES, UNITS } from '@/types/fields'
 import { parseStored } from '@/utils/validate'
-import { SAMPLE_RECORDS } from '../sync/sampleRecords'
+import { buildStub, SAMPLE_RECORDS } from '../sync/sampleRecords'
 import { createOwner } from './rulesClient'
 
 // Each list has values on both sides of a field's limits.
@@ -72,8 +72,9 @@ const VALUES = {
   timeOff: { endDate: END_DATES, halfDay: FLAGS },
   sprintResults: {
     basis: ['', 'a'.repeat(120), 'a'.repeat(121), null],
-    carried: [Array(2000).fill({ taskId: 'task', assigneeId: null, estimate: 1 }), null],
+    members: [[], null],
   },
+  carriedTasks: { taskId: IDS, assigneeId: IDS, estimate: AMOUNTS },
   settings: { defaultUnit: UNIT_VALUES, theme: [...THEMES, 'sepia'], hideArchived: FLAGS },
 }
 
@@ -99,3 +100,12 @@ test.each(CASES)('the rules and the schema agree on %s.%s', async (name, field, 
     expect(await isAllowed(owner.writeRecord(name, record)), `value ${value}`).toBe(expected)
   }
 })
+
+test.each(IDS)(
+  'the rules and the schema agree on a stub with the personId %j',
+  async (personId) => {
+    const stub = { ...buildStub(SAMPLE_RECORDS.members), personId }
+    const expected = parseStored('members', stub).ok
+    expect(await isAllowed(createOwner().writeRecord('members', stub))).toBe(expected)
+  },
+)

@@ -64,7 +64,9 @@ describe('a device that is away for 40 days', () => {
     await phone.waitForStatus('upToDate')
 
     phone.device.time += 39 * DAY_MS
-    phone = await phone.restart()
+    // The emulators' clock cannot be advanced.
+    const fetchServerTime = async () => phone.device.time
+    phone = await phone.restart({ connectionOverrides: () => ({ fetchServerTime }) })
     await phone.waitForStatus('upToDate')
     tablet.device.time += 40 * DAY_MS
     tablet.client.setOnline(true)

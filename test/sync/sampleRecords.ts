@@ -21,7 +21,13 @@ export const SAMPLE_EDITS = [
   aTask('Refunds', 3, { id: 'task' }),
   aHoliday('2027-03-08'),
   someTimeOff('asha', '2027-03-04'),
-  edit('sprintResults', 'result', { sprintId: 'sprint', basis: null, members: [], carried: [] }),
+  edit('sprintResults', 'result', { sprintId: 'sprint', basis: null, members: [] }),
+  edit('carriedTasks', 'carried', {
+    sprintId: 'sprint',
+    taskId: 'moved',
+    assigneeId: null,
+    estimate: 2,
+  }),
   settingsEdit({ theme: 'dark' }),
 ]
 

@@ -68,10 +68,10 @@ export async function launchDevice(client, { connectionOverrides, ...options } =
     waitForStatus: (kind) => waitUntil(() => expect(getStatus().kind).toBe(kind)),
     waitForRecord: (collection, id, fields) =>
       waitUntil(() => expect(getRecord(collection, id)).toMatchObject({ id, ...fields })),
-    async restart() {
+    async restart(restartOptions) {
       await app.stores.replica.flush()
       app.stop()
-      return launchDevice(client, { device: app.device })
+      return launchDevice(client, { ...restartOptions, device: app.device })
     },
   }
 }

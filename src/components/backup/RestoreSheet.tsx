@@ -81,7 +81,8 @@ export function RestoreSheet({
           <RowCard>{renderItems(missing)}</RowCard>
           {syncStatus === 'signedOut' && (
             <Hint>
-              If these plans are also in your account, sign in first to keep its newer edits.
+              When you sign in, your account keeps its newer versions of anything that is new to
+              this device.
             </Hint>
           )}
         </Section>

@@ -1,7 +1,8 @@
 import { FORMAT_VERSION } from '@/constants/format'
 import type { CrashReporter, Device } from '@/types/device'
 import { NO_LINK, type Link, type Replica, type ReplicaState } from '@/types/replica'
-import { bucketOf, EMPTY_TABLES, putEntries } from '@/utils/tables'
+import type { Entry } from '@/types/tables'
+import { bucketOf, EMPTY_TABLES, putEntries, removeEntries } from '@/utils/tables'
 import {
   bucketKey,
   bucketText,
@@ -53,6 +54,15 @@ export function createReplica(
   function save(changes: Partial<ReplicaState>): void {
     void queue.flush()
     update(changes)
+  }
+
+  function writeEntries(entries: readonly Entry[], updateTables: typeof putEntries): void {
+    if (state.phase !== 'ready' || entries.length === 0) return
+    const tables = updateTables(state.tables, entries)
+    for (const { collection, record } of entries) {
+      queueBucket(tables, { collection, index: bucketOf(record.id) })
+    }
+    save({ tables })
   }
 
   function erase(link: Link): void {
@@ -119,14 +129,8 @@ export function createReplica(
       queue.clear()
       update({ ...UNOPENED, phase: 'closed' })
     },
-    apply(entries) {
-      if (state.phase !== 'ready' || entries.length === 0) return
-      const tables = putEntries(state.tables, entries)
-      for (const { collection, record } of entries) {
-        queueBucket(tables, { collection, index: bucketOf(record.id) })
-      }
-      save({ tables })
-    },
+    apply: (entries) => writeEntries(entries, putEntries),
+    remove: (entries) => writeEntries(entries, removeEntries),
     relink(changes) {
       if (state.phase !== 'ready') return
       const link = { ...state.link, ...changes }

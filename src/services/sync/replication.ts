@@ -58,7 +58,9 @@ export function startReplication(options: Options): Replication {
     syncedAt = now()
     if (!hasPurged && getStatus().kind === 'upToDate') {
       hasPurged = true
-      replica.apply(buildPurgeEntries(replica.state().tables, now(), { cascade: true }))
+      // The device's clock may be ahead, and a purge cannot be undone.
+      const purgeTime = Math.min(now(), serverTime)
+      replica.apply(buildPurgeEntries(replica.state().tables, purgeTime, { cascade: true }))
     }
     updatePull()
     push.schedulePush()

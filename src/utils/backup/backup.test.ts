@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 import {
   aHoliday,
@@ -18,6 +19,7 @@ import {
 import { launch } from '@test/fakeDevice'
 import { titleArbitrary } from '@test/importFlow'
 import { backlogOf, tasksIn } from '@/utils/backlog'
+import { unlinkEdits } from '@/utils/edits/personEdits'
 import { deletion, edit, settingsEdit } from '@/utils/edits/recordEdits'
 import { rosterOf, settingsOf, sprintsOf, teamsOf } from '@/utils/plans'
 import { EMPTY_TABLES, findEntry, findLive, putEntries } from '@/utils/tables'
@@ -100,6 +102,18 @@ test('a backup holds nothing of a deleted team', () => {
   )
 })
 
+test('a backup holds no time off of a member who was unlinked and deleted', () => {
+  const unlinked = committed(
+    TABLES,
+    unlinkEdits(TABLES, findLive(TABLES, 'members', 'asha'), randomUUID),
+  )
+  const { records } = JSON.parse(
+    writeBackup(committed(unlinked, [deletion('members', 'asha')]), TODAY),
+  )
+  // The remaining record belongs to the member of the other team.
+  expect(records.timeOff).toMatchObject([{ personId: 'asha' }])
+})
+
 describe('a default restore', () => {
   test('changes nothing on the device that wrote the backup', () => {
     expect(buildPlan(TABLES)).toEqual({
@@ -169,6 +183,17 @@ describe('a default restore', () => {
     app.commit(buildPlan(app.tables()).missingEdits, { intent: 'restore' }).undo()
     expect(teamsOf(app.tables())).toEqual([])
     expect(summaryIn(restoreMissing(app.tables())).workload.capacity).toBe(10)
+  })
+
+  test('keeps the capacity of a sprint that finished without the restored member', () => {
+    const withoutAsha = committed(TABLES, [deletion('members', 'asha')])
+    const dates = { startDate: '2027-02-15', endDate: '2027-02-26' }
+    const tables = committed(withoutAsha, [
+      aMember('Ben'),
+      aSprint({ id: 'later', ...dates, unit: 'hours', calculated: true }),
+      aTask('Shipped', 12, { sprintId: 'later', status: 'done' }),
+    ])
+    expect(summaryIn(restoreMissing(tables), FREE, 'later').workload.capacity).toBe(80)
   })
 
   test('exceeds the Free limits without granting Pro', async () => {

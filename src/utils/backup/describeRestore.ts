@@ -15,6 +15,7 @@ const NOUNS: Record<Exclude<Collection, 'settings'>, readonly [one: string, many
   holidays: ['holiday', 'holidays'],
   timeOff: ['period of time off', 'periods of time off'],
   sprintResults: ['sprint result', 'sprint results'],
+  carriedTasks: ['carry-over', 'carry-overs'],
 }
 const MAX_EXAMPLE_LENGTH = 40
 

@@ -8,7 +8,7 @@ import {
 } from '@/types/records'
 import type { Edit, Tables } from '@/types/tables'
 import { edit } from '@/utils/edits/recordEdits'
-import { findEntry, putEntries } from '@/utils/tables'
+import { allEntries, findEntry, putEntries } from '@/utils/tables'
 import { resolveLiveRecord, type RecordLists } from './liveRecords'
 
 type AnyRecord = Records[Collection]
@@ -18,7 +18,7 @@ export type RestoreItem = { collection: Collection; record: AnyRecord }
 export type RestorePlan = {
   /** Records that are absent or deleted here, including those hidden under a deleted parent. */
   missing: RestoreItem[]
-  /** The edits that bring `missing` back. A child that returns with its parent needs none. */
+  /** The edits that bring `missing` back. */
   missingEdits: Edit[]
   /** Records that exist here with other values. */
   different: RestoreItem[]
@@ -31,6 +31,7 @@ const UNSYNCED_STATUSES: readonly SyncStatus['kind'][] = [
   'syncing',
   'offline',
   'failed',
+  'epochConflict',
 ]
 
 function hasFields(record: AnyRecord, expected: object): boolean {
@@ -49,10 +50,31 @@ function isDefault(collection: Collection, record: AnyRecord): boolean {
   return collection === 'allocations' && hasFields(record, UNALLOCATED)
 }
 
-/** The commit replaces `updatedAt` with a fresh stamp, so the record wins over a synced deletion. */
-function buildEdit({ collection, record }: RestoreItem): Edit {
+/**
+ * A stored record gets the current timestamp, so it wins over its synced deletion. A record that
+ * `tables` has never stored keeps the backup's, so a newer version in an account wins at sign-in.
+ */
+function buildEdit(tables: Tables, { collection, record }: RestoreItem): Edit {
   const { id, updatedAt, ...fields } = record
-  return edit(collection, id, fields)
+  const recordEdit = edit(collection, id, fields)
+  return findEntry(tables, collection, id) ? recordEdit : { ...recordEdit, timestamp: updatedAt }
+}
+
+/**
+ * Advances by 1 ms the timestamp of each child that returns with its parent, in the backup or not.
+ * It then wins over a stub from another device's purge, and still loses to a later edit.
+ */
+function buildChildEdits(tables: Tables, restoredTables: Tables): Edit[] {
+  return COLLECTIONS.flatMap((collection) =>
+    allEntries(tables, collection).flatMap((entry) => {
+      const { id, updatedAt } = entry.record
+      const returnsWithParent =
+        findEntry(restoredTables, collection, id) === entry &&
+        resolveLiveRecord(tables, collection, id) === null &&
+        resolveLiveRecord(restoredTables, collection, id) !== null
+      return returnsWithParent ? { ...edit(collection, id, {}), timestamp: updatedAt + 1 } : []
+    }),
+  )
 }
 
 /** Compares a backup's records with `tables`. A restore never deletes a record. */
@@ -72,7 +94,7 @@ export function planRestore(tables: Tables, records: RecordLists): RestorePlan {
         if (isDefault(collection, record)) continue
         missing.push(item)
         written.push(item)
-        missingEdits.push(buildEdit(item))
+        missingEdits.push(buildEdit(tables, item))
       } else {
         if (!resolveLiveRecord(tables, collection, record.id)) missing.push(item)
         if (!hasFields(local, record)) different.push(item)
@@ -83,12 +105,17 @@ export function planRestore(tables: Tables, records: RecordLists): RestorePlan {
       written.map((item) => ({ ...item, pending: true })),
     )
   }
-  return { missing, missingEdits, different, replacementEdits: different.map(buildEdit) }
+  return {
+    missing,
+    missingEdits: [...missingEdits, ...buildChildEdits(tables, restoredTables)],
+    different,
+    replacementEdits: different.map((item) => buildEdit(tables, item)),
+  }
 }
 
 /**
  * Whether the restore has to wait for sync. A record that this device has never stored may be in the
- * account with newer values, which a freshly stamped copy from the backup would overwrite.
+ * account. The review would list it as missing, and an Undo would delete it on every device.
  */
 export function mustWaitForSync(
   tables: Tables,

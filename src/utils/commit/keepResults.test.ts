@@ -81,7 +81,7 @@ describe('a finished sprint', () => {
     'keeps its figures after undoing and then repeating %s',
     (_, outsideEdit) => {
       const staged = stageEdit(TABLES, outsideEdit)
-      const undone = committed(staged.tables, staged.inverse, AFTER_SPRINT, 'restore')
+      const undone = committed(staged.tables, staged.inverse, AFTER_SPRINT, 'undo')
       expect(getFigures(undone)).toEqual(FIGURES)
       expect(getFigures(commitEach([outsideEdit], undone))).toEqual(FIGURES)
     },
@@ -90,7 +90,7 @@ describe('a finished sprint', () => {
   it('keeps its capacity when a carry is undone after a rate change', () => {
     const carry = stageEdit(TABLES, CARRY_TASK)
     const tables = commitEach([CHANGE_RATE], carry.tables)
-    expect(getFigures(committed(tables, carry.inverse, AFTER_SPRINT, 'restore'))).toEqual(FIGURES)
+    expect(getFigures(committed(tables, carry.inverse, AFTER_SPRINT, 'undo'))).toEqual(FIGURES)
   })
 
   it('keeps its figures after any sequence of outside edits', () => {

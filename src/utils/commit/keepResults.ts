@@ -1,47 +1,47 @@
 import type { IsoDate } from '@/types/fields'
 import type { SprintPlan } from '@/types/plan'
-import type { SprintResult } from '@/types/records'
-import type { Edit, Fields, Tables } from '@/types/tables'
+import type { Edit, Tables } from '@/types/tables'
 import { isUnfinished } from '@/utils/backlog'
-import { edit } from '@/utils/edits/recordEdits'
+import { deletion, edit } from '@/utils/edits/recordEdits'
 import { derivedId } from '@/utils/ids'
 import { isFinished } from '@/utils/sprintState'
-import { findLive } from '@/utils/tables'
+import { childrenOf, findLive } from '@/utils/tables'
 import type { PlanChange } from './changedPlans'
 import { getSnapshotFields } from './memberSnapshots'
 
-type CarriedTask = SprintResult['carried'][number]
-type ResultFields = Fields<'sprintResults'>
-
-/** The unfinished tasks of `before` that are in another sprint or the backlog in `tables`. */
-function findMovedTasks(before: SprintPlan, tables: Tables): CarriedTask[] {
-  return before.tasks
-    .filter(isUnfinished)
-    .filter(({ id }) => {
-      const editedTask = findLive(tables, 'tasks', id)
-      return editedTask !== null && editedTask.sprintId !== before.sprint.id
-    })
-    .map(({ id, assigneeId, estimate }) => ({ taskId: id, assigneeId, estimate }))
+/**
+ * Creates a CarriedTask for each unfinished task of the plan that is in another sprint or the
+ * backlog in `tables`. With one record per task, sync merges the carry-overs of several devices.
+ */
+function buildCarryEdits({ sprint, tasks }: SprintPlan, tables: Tables): Edit[] {
+  return tasks.filter(isUnfinished).flatMap(({ id: taskId, assigneeId, estimate }) => {
+    const editedTask = findLive(tables, 'tasks', taskId)
+    if (editedTask === null || editedTask.sprintId === sprint.id) return []
+    const fields = { sprintId: sprint.id, taskId, assigneeId, estimate, deleted: false }
+    return edit('carriedTasks', derivedId('carried', sprint.id, taskId), fields)
+  })
 }
 
-/** Adds `movedTasks` to `carried` and drops the tasks that have returned; null if there are none. */
-function getCarriedFields(after: SprintPlan, movedTasks: CarriedTask[]): ResultFields | null {
-  const hasReturnedTasks = after.carried.length < (after.result?.carried.length ?? 0)
-  if (movedTasks.length === 0 && !hasReturnedTasks) return null
-  const byTaskId = new Map([...after.carried, ...movedTasks].map((task) => [task.taskId, task]))
-  return { carried: [...byTaskId.values()] }
+/** Deletes the CarriedTask of each task that is back in the sprint. */
+function buildReturnEdits({ sprint, carried }: SprintPlan, tables: Tables): Edit[] {
+  const stillCarried = new Set(carried)
+  return childrenOf(tables, 'carriedTasks', sprint.id)
+    .filter((carriedTask) => !stillCarried.has(carriedTask))
+    .map(({ id }) => deletion('carriedTasks', id))
 }
 
-function buildResultEdit({ sprint, result }: SprintPlan, fields: ResultFields): Edit {
-  if (result) return edit('sprintResults', result.id, fields)
-  const defaults = { sprintId: sprint.id, basis: null, members: [], carried: [], deleted: false }
-  return edit('sprintResults', derivedId('result', sprint.id), { ...defaults, ...fields })
+function buildResultEdits(before: SprintPlan, after: SprintPlan, today: IsoDate): Edit[] {
+  const fields = getSnapshotFields(before, after, today)
+  if (!fields) return []
+  const { sprint, result } = before
+  const id = result?.id ?? derivedId('result', sprint.id)
+  return [edit('sprintResults', id, { sprintId: sprint.id, deleted: false, ...fields })]
 }
 
 /**
- * Builds the SprintResult edits that preserve each finished sprint's figures across `changes`.
- * `tables` is the state after the edit. With `isWrapUp`, unfinished tasks that leave an Active
- * sprint are recorded too.
+ * Builds the SprintResult and CarriedTask edits that preserve each finished sprint's figures across
+ * `changes`. `tables` is the state after the edit. With `isWrapUp`, unfinished tasks that leave an
+ * Active sprint are recorded too.
  */
 export function keepResults(
   changes: readonly PlanChange[],
@@ -53,10 +53,10 @@ export function keepResults(
     if (!before) return []
     const hasStarted = before.sprint.startDate <= today
     const recordsMovedTasks = hasStarted && (isWrapUp || isFinished(before.sprint, today))
-    const movedTasks = recordsMovedTasks ? findMovedTasks(before, tables) : []
-    const carriedFields = getCarriedFields(after, movedTasks)
-    const snapshotFields = getSnapshotFields(before, after, today)
-    if (!carriedFields && !snapshotFields) return []
-    return [buildResultEdit(before, { ...snapshotFields, ...carriedFields })]
+    return [
+      ...(recordsMovedTasks ? buildCarryEdits(before, tables) : []),
+      ...buildReturnEdits(after, tables),
+      ...buildResultEdits(before, after, today),
+    ]
   })
 }

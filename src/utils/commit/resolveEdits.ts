@@ -22,7 +22,7 @@ export type Resolved = {
  */
 const CREATION_INVERSES: Partial<Record<Collection, object>> = {
   allocations: UNALLOCATED,
-  sprintResults: { carried: [] },
+  sprintResults: {},
 }
 
 function mergeByRecord(edits: readonly Edit[]): Iterable<Edit> {
@@ -51,19 +51,19 @@ export function resolveEdits(
   now: number,
 ): Parsed<Resolved> {
   const resolved: Resolved = { entries: [], inverse: [] }
-  for (const { collection, id, fields } of mergeByRecord(edits)) {
+  for (const { collection, id, fields, timestamp } of mergeByRecord(edits)) {
     const unsaved = collection === 'settings' ? DEFAULT_SETTINGS : null
     const stored = findEntry(tables, collection, id)?.record ?? unsaved
     const before = stored && !isStub(stored) ? stored : null
     // A stamp never runs backwards, so a device with a slow clock can still edit.
-    const updatedAt = Math.max(now, (stored?.updatedAt ?? 0) + 1)
+    const updatedAt = Math.max(timestamp ?? now, (stored?.updatedAt ?? 0) + 1)
     const draft = { createdAt: now, ...before, ...fields, id, updatedAt }
     const parsed = parseWith<Stored>(SCHEMAS[collection], draft)
     if (!parsed.ok) return parsed
 
     const absent = CREATION_INVERSES[collection] ?? { deleted: true }
     const replaced = replacedFields(before ?? absent, parsed.value)
-    if (before && replaced.length === 0) continue
+    if (before && replaced.length === 0 && timestamp === undefined) continue
     resolved.entries.push({ collection, record: parsed.value, pending: true })
     resolved.inverse.push({ collection, id, fields: Object.fromEntries(replaced) })
   }

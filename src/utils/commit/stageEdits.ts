@@ -10,9 +10,10 @@ import { resolveEdits, type Resolved } from './resolveEdits'
 /**
  * - `edit`: the planner's ordinary change.
  * - `carry`: a wrap-up. Work that leaves a sprint still counts there, even while it is Active.
- * - `restore`: Undo or a backup. It puts back what was there, so no limit applies.
+ * - `restore`: a backup. It puts back what was there, so no limit applies.
+ * - `undo`: the inverse of a commit. No limit applies, and no sprint result is added.
  */
-export type Intent = 'edit' | 'carry' | 'restore'
+export type Intent = 'edit' | 'carry' | 'restore' | 'undo'
 
 export type Staged = Resolved & {
   ok: true
@@ -49,13 +50,20 @@ export function stageEdits(
   if (!asked.ok) return refuse(asked.message)
   const edited = putEntries(before, asked.value.entries)
 
-  let resultEdits: Edit[] = []
-  if (intent !== 'restore') {
+  if (intent === 'edit' || intent === 'carry') {
     const refusal = guard(before, edited, asked.value.entries, context.isPro)
     if (refusal) return refusal
+  }
+
+  let resultEdits: Edit[] = []
+  if (intent !== 'undo') {
     const scope = { today: context.today, skipFinished: context.isPreview ?? false }
     const changes = findChangedPlans(before, edited, asked.value.entries, scope)
-    resultEdits = keepResults(changes, edited, context.today, intent === 'carry')
+    // A result that is restored from a backup takes precedence over a generated one.
+    const writtenIds = new Set(asked.value.entries.map(({ record }) => record.id))
+    resultEdits = keepResults(changes, edited, context.today, intent === 'carry').filter(
+      ({ id }) => !writtenIds.has(id),
+    )
   }
   const kept = resolveEdits(edited, resultEdits, context.now)
   if (!kept.ok) return refuse(kept.message)

@@ -153,7 +153,7 @@ describe('on Free, a wrap-up', () => {
 
 it('undoing a wrap-up restores the sprint and removes the new one', () => {
   const staged = stageWrapUp(buildTables(TYPED_CAPACITIES), { archive: true })
-  const undone = committed(staged.tables, staged.inverse, AFTER_SPRINT, 'restore')
+  const undone = committed(staged.tables, staged.inverse, AFTER_SPRINT, 'undo')
   expect(sprintsOf(undone)).toMatchObject([{ id: 'sprint', archived: false }])
   expect(summaryIn(undone, AFTER_SPRINT).workload).toMatchObject({ planned: 20, carried: 0 })
 })
