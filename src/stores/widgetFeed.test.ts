@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { aMember, aSprint, aTask, aTeam, NOW } from '@test/builders'
-import { launch } from '@test/fakeDevice'
+import { fakeDevice, launch } from '@test/fakeDevice'
 import { DAY_MS } from '@/constants/limits'
+import { createSignedInFlag } from '@/services/account/signedInFlag'
 import { edit } from '@/utils/edits/recordEdits'
 import { proUntil } from '../../dev/localBilling'
 import { PUBLISH_DEBOUNCE_MS } from './widgetFeed'
@@ -113,6 +114,24 @@ describe('the widget feed', () => {
     stores.sync.setState({ status: { kind: 'ownerMismatch', pendingCount: 0 } })
     await waitForDebounce()
     expect(getLastSnapshot().sprints).toEqual([])
+  })
+
+  it.each([
+    ['is loading', () => new Promise(() => {})],
+    ['failed to load', () => Promise.reject(new Error('The module is unavailable.'))],
+  ])('publishes nothing while the auth session %s', async (_, loadModule) => {
+    const device = fakeDevice()
+    await createSignedInFlag(device.storage, null).write(true)
+    const publish = vi.fn(async () => {})
+    await launch({ device, widgets: { publish }, cloud: { providers: [], loadModule } })
+    await vi.advanceTimersByTimeAsync(2 * PUBLISH_DEBOUNCE_MS)
+    expect(publish).not.toHaveBeenCalled()
+  })
+
+  it('publishes once it is known that nobody is signed in', async () => {
+    const { getLastSnapshot } = await launchWithWidgets({ cloud: { providers: [] } })
+    await waitForDebounce()
+    expect(getLastSnapshot().sprints).toHaveLength(1)
   })
 
   it('retries a failed publication when the app enters the background', async () => {

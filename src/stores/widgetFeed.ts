@@ -31,10 +31,13 @@ export function startWidgetFeed(dependencies: Dependencies): Unsubscribe {
   const publishIfChanged = (): void => {
     const { phase, tables } = replica.state()
     const { loaded, isPro, entitlement } = billing.getState()
-    if (phase !== 'ready' || !loaded) return
+    const { user, status } = sync.getState()
+    // Until the auth session has been read, an owner mismatch cannot be ruled out.
+    const isUserUnknown = status.kind === 'starting' || (status.kind === 'failed' && user === null)
+    if (phase !== 'ready' || !loaded || isUserUnknown) return
 
     // After a change of account, the local records belong to the previous user.
-    const isOwnerMismatch = sync.getState().status.kind === 'ownerMismatch'
+    const isOwnerMismatch = status.kind === 'ownerMismatch'
     const visibleTables = isOwnerMismatch ? EMPTY_TABLES : tables
     const viewpoint = { today: today.getState().today, isPro }
     const snapshot = createWidgetSnapshot(visibleTables, viewpoint, entitlement.expiresAt)
