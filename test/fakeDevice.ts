@@ -35,6 +35,7 @@ export function fakeDevice(overrides = {}) {
     now: () => device.time,
     newId: randomUUID,
     buzz: () => device.buzzes++,
+    deleteExportedFiles() {},
     afterFirstPaint(work) {
       const timer = setTimeout(work)
       return () => clearTimeout(timer)

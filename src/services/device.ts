@@ -4,6 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
 import { v4 } from 'uuid'
 import type { Device } from '@/types/device'
 import { afterFirstPaint } from './afterFirstPaint'
+import { deleteExportedFiles } from './files/fileCache'
 import { watchForeground } from './foreground'
 import { claimStorage } from './storageLock'
 
@@ -15,5 +16,6 @@ export const device: Device = {
   buzz: () => void notificationAsync(NotificationFeedbackType.Warning),
   afterFirstPaint,
   claimStorage,
+  deleteExportedFiles,
   watchForeground,
 }

@@ -5,6 +5,7 @@ import type { Viewpoint } from '@/types/plan'
 import type { Replica } from '@/types/replica'
 import type { Services } from '@/types/services'
 import { createBillingStore, type BillingState } from './billingStore'
+import { clearExportCache } from './exportCache'
 import { createNoticeStore, type NoticeState } from './noticeStore'
 import { createPlannerStore, type PlannerState } from './plannerStore'
 import { createSyncStore, type SyncState } from './syncStore'
@@ -52,6 +53,7 @@ export function createStores(services: Services): Stores {
     start() {
       const stops = [today, billing, planner, sync].map((store) => store.getState().start())
       stops.push(startWidgetFeed({ services, replica, billing, today, sync }))
+      stops.push(device.afterFirstPaint(() => clearExportCache(services)))
       return () => stops.forEach((stop) => stop())
     },
   }

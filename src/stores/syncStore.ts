@@ -6,6 +6,7 @@ import type { Unsubscribe } from '@/types/device'
 import { NO_LINK, type Replica } from '@/types/replica'
 import type { Services } from '@/types/services'
 import { countPendingEdits } from '@/utils/pending'
+import { clearExportCache } from './exportCache'
 import { startLocalPurge } from './localPurge'
 import type { NoticeState } from './noticeStore'
 
@@ -39,8 +40,9 @@ export function createSyncStore({ services, replica, notices }: Options): StoreA
     if (user === null || user !== previous.user) void signedInFlag.write(user !== null)
   }
 
-  /** Replaces both toasts, because an Undo or a warning would refer to erased records. */
-  function notifyErased(message: string): void {
+  function completeErase(message: string): void {
+    clearExportCache(services)
+    // Both toasts are replaced, because an Undo or a warning would refer to erased records.
     notices.getState().warn(null)
     notices.getState().notify({ message })
   }
@@ -53,7 +55,7 @@ export function createSyncStore({ services, replica, notices }: Options): StoreA
       device,
       crashReporter,
       onChange: setSnapshot,
-      onRemoteErase: () => notifyErased('All data was deleted on another device'),
+      onRemoteErase: () => completeErase('All data was deleted on another device'),
     })
   }
 
@@ -92,13 +94,13 @@ export function createSyncStore({ services, replica, notices }: Options): StoreA
     deleteAccount: () => runAction(({ deleteAccount }) => deleteAccount()),
     async deleteAccountData() {
       const result = await runAction(({ deleteAccountData }) => deleteAccountData())
-      if (result.ok) notifyErased('All data deleted')
+      if (result.ok) completeErase('All data deleted')
       return result
     },
     eraseDevice() {
       replica.erase(NO_LINK)
       engine?.reconnect()
-      notifyErased('All data deleted from this device')
+      completeErase('All data deleted from this device')
     },
     preloadEngine: () => void loadEngine(),
     reconnect() {

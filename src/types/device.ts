@@ -25,6 +25,8 @@ export type Device = {
   afterFirstPaint: (work: () => void) => Unsubscribe
   /** The haptic for a warning. */
   buzz: () => void
+  /** Deletes the cached copies of shared files. Throws on a file system error. */
+  deleteExportedFiles: () => void
   /**
    * Asks to be the one writer of the storage, and reports each time that it is granted or lost.
    * With `takeOver`, the present writer loses it.

@@ -1,6 +1,6 @@
-import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Share } from 'react-native'
+import { writeExportedFile } from './fileCache'
 import { FILE_TYPES, type TextFile } from './textFile'
 
 /** How `exportFile` delivers a file on this platform. */
@@ -15,11 +15,9 @@ export async function shareText(text: string): Promise<void> {
   await Share.share({ message: text })
 }
 
-/** Opens the share sheet. The cached file is kept, because Android's receiver reads it later. */
+/** Opens the share sheet. The file stays until the next launch, because Android's receiver reads it later. */
 export async function exportFile({ name, type, text }: TextFile): Promise<void> {
   const { mimeType, uniformTypeId, prefix } = FILE_TYPES[type]
-  const file = new File(Paths.cache, name)
-  file.create({ overwrite: true })
-  file.write(prefix + text)
-  await shareAsync(file.uri, { mimeType, UTI: uniformTypeId, dialogTitle: name })
+  const uri = writeExportedFile(name, prefix + text)
+  await shareAsync(uri, { mimeType, UTI: uniformTypeId, dialogTitle: name })
 }
