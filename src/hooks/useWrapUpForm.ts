@@ -1,7 +1,7 @@
 import { useReducer, useState, type Dispatch } from 'react'
 import type { LoadShift, SprintSummary } from '@/types/plan'
 import type { Sprint, Task } from '@/types/records'
-import { isUnfinished } from '@/utils/backlog'
+import { isUnfinished, tasksIn } from '@/utils/backlog'
 import {
   buildWrapUpEdits,
   getInheritedCapacity,
@@ -98,8 +98,9 @@ export function useWrapUpForm({ plan, daysLeft }: SprintSummary): WrapUpForm {
     : { id: draftId, fields: draft.values, isNew: true }
   const nextSprint = nextSprintId === null ? null : selectedSprint
 
+  const nextTasks = successor && tasksIn(tables, successor.id)
   const resolvedTasks = (isPro ? plan.tasks.filter(isUnfinished) : []).map((task) =>
-    resolveTask(choices, task, sprint.unit, nextSprint?.fields.unit ?? null),
+    resolveTask(choices, task, sprint.unit, nextSprint?.fields.unit ?? null, nextTasks),
   )
   const wrapUp: WrapUp = {
     sprintId: sprint.id,

@@ -95,6 +95,22 @@ test('the old sprint still reads 60% after its tasks are carried', async ({ app,
   await expect(getSprintCards(app).last()).toHaveText(/^Sprint 1.*60% done/)
 })
 
+test('a ticket that the next sprint already has is not carried', async ({ app }) => {
+  const ticket = { source: 'Jira', key: 'PAY-2' }
+  const edits = [
+    ...sprintEdits,
+    aSprint({ id: 'next', name: 'Sprint 2', startDate: '2027-03-15', endDate: '2027-03-26' }),
+    aTask('Search', 5, { ...ticket, sprintId: 'next' }),
+    aTask('Search', 5, ticket),
+    aTask('Export', 3),
+  ]
+  await openWrapUp(app, { edits })
+  await expect(app.text('Already in the next sprint')).toBeVisible()
+  await app.tap('Carry over 1 task')
+  await expect(app.heading('Sprint 2')).toBeVisible()
+  await expect(getTaskTitles(app)).toHaveText(['Search', 'Export'])
+})
+
 test('Undo returns to the old sprint with its tasks', async ({ app }) => {
   await openWrapUp(app)
   await app.tap('Create next sprint')
