@@ -52,9 +52,11 @@ export function driver(page) {
 }
 
 export const test = base.extend({
+  /** The web export under test. */
+  buildDirectory: ['dev/dist', { option: true, scope: 'worker' }],
   site: [
-    async ({}, provide) => {
-      const site = await serve('dev/dist')
+    async ({ buildDirectory }, provide) => {
+      const site = await serve(buildDirectory)
       await provide(site)
       site.close()
     },
