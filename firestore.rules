@@ -139,11 +139,12 @@ service cloud.firestore {
     }
 
     function isCarriedTask(data) {
-      return hasOnlyFields(data, ['sprintId', 'taskId', 'assigneeId', 'estimate'])
+      return hasOnlyFields(data, ['sprintId', 'taskId', 'assigneeId', 'estimate', 'status'])
         && isId(data.sprintId)
         && isId(data.taskId)
         && (data.assigneeId == null || isId(data.assigneeId))
-        && isBetween(data.estimate, 0, 9999);
+        && isBetween(data.estimate, 0, 9999)
+        && data.get('status', 'todo') in ['todo', 'inProgress'];
     }
 
     function isSettings(data) {

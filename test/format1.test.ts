@@ -95,7 +95,7 @@ describe.each([
   test('gives the stored result of the finished sprint', async () => {
     expect(summarizeSprint(await openFixture(), 'Sprint 1')).toMatchObject({
       state: 'archived',
-      workload: { capacity: 25, planned: 12, done: 4, carried: 8 },
+      workload: { capacity: 25, planned: 12, done: 4, inProgress: 8, carried: 8 },
     })
   })
 

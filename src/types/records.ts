@@ -145,13 +145,14 @@ const sprintResultSchema = v.object({
   ),
 })
 
-/** An unfinished task that left a sprint, with the assignee and estimate that it had there. */
+/** An unfinished task that left a sprint, with the assignee, estimate and status it had there. */
 const carriedTaskSchema = v.object({
   ...base,
   sprintId: idSchema,
   taskId: idSchema,
   assigneeId: v.nullable(idSchema),
   estimate: amountSchema,
+  status: v.optional(v.picklist(['todo', 'inProgress']), 'todo'),
 })
 
 const settingsSchema = v.object({

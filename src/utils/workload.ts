@@ -44,7 +44,7 @@ const buildWorkload = weakMapMemoize(
     const carried = isPro ? plan.carried : []
     const work = [...tasks, ...carried]
     const byAssignee = groupBy(work, (item) => item.assigneeId)
-    const byStatus = groupBy(tasks, (task) => task.status)
+    const byStatus = groupBy(work, (item) => item.status)
     const former = formerLines(plan, today)
 
     const people = plan.roster.members.map((member): MemberLoad => {
@@ -69,7 +69,7 @@ const buildWorkload = weakMapMemoize(
       planned: isPro ? totalEstimate(work) : sumAmounts(everyone, (person) => person.plannedLoad),
       done: totalEstimate(byStatus.get('done')),
       inProgress: totalEstimate(byStatus.get('inProgress')),
-      unassigned: totalEstimate(tasks.filter((task) => task.assigneeId === null)),
+      unassigned: totalEstimate(byAssignee.get(null)),
       carried: totalEstimate(carried),
       overCount: people.filter((person) => person.over).length,
     }

@@ -74,7 +74,7 @@ const VALUES = {
     basis: ['', 'a'.repeat(120), 'a'.repeat(121), null],
     members: [[], null],
   },
-  carriedTasks: { taskId: IDS, assigneeId: IDS, estimate: AMOUNTS },
+  carriedTasks: { taskId: IDS, assigneeId: IDS, estimate: AMOUNTS, status: [...STATUSES, null] },
   settings: { defaultUnit: UNIT_VALUES, theme: [...THEMES, 'sepia'], hideArchived: FLAGS },
 }
 

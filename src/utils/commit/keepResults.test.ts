@@ -116,6 +116,16 @@ describe('a finished sprint', () => {
     expect(people.map((person) => person.load)).toEqual([12, 8])
   })
 
+  it('keeps its burned percentage when an In Progress task is carried', () => {
+    const tables = commitEach([edit('tasks', 'missed', { status: 'inProgress' }), CARRY_TASK])
+    expect(summaryIn(tables, AFTER_SPRINT).burnedPercent).toBe(83)
+  })
+
+  it('keeps its unassigned amount when an unassigned task is carried', () => {
+    const tables = commitEach([edit('tasks', 'missed', { assigneeId: null }), CARRY_TASK])
+    expect(summaryIn(tables, AFTER_SPRINT).workload.unassigned).toBe(8)
+  })
+
   it('does not count a carried task as done when it is finished later', () => {
     const tables = commitEach([CARRY_TASK, edit('tasks', 'missed', { status: 'done' })])
     expect(getFigures(tables)).toEqual(FIGURES)

@@ -1,7 +1,6 @@
 import type { IsoDate } from '@/types/fields'
 import type { SprintPlan } from '@/types/plan'
 import type { Edit, Tables } from '@/types/tables'
-import { isUnfinished } from '@/utils/backlog'
 import { deletion, edit } from '@/utils/edits/recordEdits'
 import { derivedId } from '@/utils/ids'
 import { isFinished } from '@/utils/sprintState'
@@ -14,10 +13,11 @@ import { getSnapshotFields } from './memberSnapshots'
  * backlog in `tables`. With one record per task, sync merges the carry-overs of several devices.
  */
 function buildCarryEdits({ sprint, tasks }: SprintPlan, tables: Tables): Edit[] {
-  return tasks.filter(isUnfinished).flatMap(({ id: taskId, assigneeId, estimate }) => {
+  return tasks.flatMap(({ id: taskId, assigneeId, estimate, status }) => {
+    if (status === 'done') return []
     const editedTask = findLive(tables, 'tasks', taskId)
     if (editedTask === null || editedTask.sprintId === sprint.id) return []
-    const fields = { sprintId: sprint.id, taskId, assigneeId, estimate, deleted: false }
+    const fields = { sprintId: sprint.id, taskId, assigneeId, estimate, status, deleted: false }
     return edit('carriedTasks', derivedId('carried', sprint.id, taskId), fields)
   })
 }
