@@ -5,12 +5,14 @@ import {
   aSprint,
   aTask,
   aTeam,
+  committed,
   FREE,
   PRO,
   summaryIn,
   tablesOf,
   TODAY,
 } from '@test/builders'
+import { edit } from '@/utils/edits/recordEdits'
 import { formatSprintMessage } from './sprintMessage'
 
 const tables = tablesOf([
@@ -20,8 +22,14 @@ const tables = tablesOf([
   aSprint(),
   anAllocation('asha', 10, 9),
   anAllocation('ben', 8),
-  aTask('Login', 12, { assigneeId: 'asha', status: 'inProgress', source: 'Jira', key: 'PAY-1' }),
-  aTask('Reset', 1),
+  aTask('Login', 12, {
+    id: 'login',
+    assigneeId: 'asha',
+    status: 'inProgress',
+    source: 'Jira',
+    key: 'PAY-1',
+  }),
+  aTask('Reset', 1, { id: 'reset' }),
 ])
 
 /** The first line is omitted, because its dates depend on the locale. */
@@ -47,6 +55,20 @@ test('the long message lists each task under its assignee', () => {
     '',
     'Unassigned: 1 pt',
     '• Reset (1 pt)',
+  ])
+})
+
+test('the long message lists carried work under its assignee', () => {
+  const moves = ['login', 'reset'].map((id) => edit('tasks', id, { sprintId: null }))
+  const summary = summaryIn(committed(tables, moves, PRO, 'carry'))
+  expect(formatSprintMessage(summary, TODAY, true).split('\n').slice(3)).toEqual([
+    'Asha: 12 of 10 pts (120%) ⚠ over by 2 pts',
+    '• Carried over to later (12 pts)',
+    '',
+    'Ben: 0 of 8 pts (0%)',
+    '',
+    'Unassigned: 1 pt',
+    '• Carried over to later (1 pt)',
   ])
 })
 

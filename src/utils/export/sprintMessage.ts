@@ -34,16 +34,26 @@ export function formatSprintMessage(
   const { sprint, roster } = plan
   const { unit } = sprint
   const tasksByAssignee = groupBy(includesTasks ? plan.tasks : [], ({ assigneeId }) => assigneeId)
+  const carriedByAssignee = groupBy(
+    includesTasks ? plan.carried : [],
+    ({ assigneeId }) => assigneeId,
+  )
   const formatBlock = (heading: string, assigneeId: string | null): string => {
     const tasks = tasksByAssignee.get(assigneeId) ?? []
-    return [heading, ...tasks.map((task) => formatTask(task, unit))].join('\n')
+    const lines = [heading, ...tasks.map((task) => formatTask(task, unit))]
+    const carriedAmount = totalEstimate(carriedByAssignee.get(assigneeId))
+    if (carriedAmount > 0)
+      lines.push(`• Carried over to later (${amountText(carriedAmount, unit)})`)
+    return lines.join('\n')
   }
 
   const blocks = workload.people.map((person) =>
     formatBlock(formatPerson(person, unit), person.member.id),
   )
   if (workload.unassigned > 0 || tasksByAssignee.has(null)) {
-    const total = totalEstimate(plan.tasks.filter(({ assigneeId }) => assigneeId === null))
+    // `workload.unassigned` is 0 on Free, where tasks from a lapsed subscription can be listed.
+    const work = [...plan.tasks, ...plan.carried]
+    const total = totalEstimate(work.filter(({ assigneeId }) => assigneeId === null))
     blocks.push(formatBlock(`Unassigned: ${amountText(total, unit)}`, null))
   }
   return [
