@@ -115,14 +115,23 @@ describe('a utilization trend', () => {
       [0, 0],
       [12, 10],
       [18, 30],
+      [0, 20],
     ]),
   )
 
   it('has no value for a sprint without capacity or load', () => {
-    expect(trend.loads.map((load) => load?.percent)).toEqual([undefined, 120, 60])
+    expect(trend.loads.map((load) => load?.percent)).toEqual([undefined, 120, 60, 0])
   })
 
-  it('divides total load by total capacity for the overall value', () => {
+  it('divides the load of finished sprints by their capacity for the overall value', () => {
     expect(trend.overallPercent).toBe(75)
+  })
+
+  it('uses the Active sprint for a member who has no finished one', () => {
+    const summaries = buildSummaries([
+      [0, 0],
+      [5, 10],
+    ])
+    expect(getUtilizationTrend('asha', summaries).overallPercent).toBe(50)
   })
 })

@@ -23,7 +23,10 @@ export type Averages = {
 export type UtilizationTrend = {
   /** One entry per sprint; null where the member had neither capacity nor load. */
   loads: (MemberLoad | null)[]
-  /** Total load ÷ total capacity; null when every entry of `loads` is null. */
+  /**
+   * Total load ÷ total capacity over the member's finished sprints or, without any, their Active
+   * ones. Null when every entry of `loads` is null.
+   */
   overallPercent: number | null
 }
 
@@ -98,8 +101,10 @@ export function getUtilizationTrend(
     const person = workload.people.find(({ member }) => member.id === memberId)
     return person && person.capacity + person.load > 0 ? person : null
   })
-  const totalLoad = sumAmounts(loads, (person) => person?.load ?? 0)
-  const totalCapacity = sumAmounts(loads, (person) => person?.capacity ?? 0)
+  const finishedLoads = loads.filter((load, index) => load && summaries[index]?.state !== 'active')
+  const countedLoads = finishedLoads.length > 0 ? finishedLoads : loads
+  const totalLoad = sumAmounts(countedLoads, (person) => person?.load ?? 0)
+  const totalCapacity = sumAmounts(countedLoads, (person) => person?.capacity ?? 0)
   if (totalLoad + totalCapacity === 0) return { loads, overallPercent: null }
   return { loads, overallPercent: utilizationOf(totalLoad, totalCapacity).percent }
 }
