@@ -156,6 +156,15 @@ describe('the over-capacity toast', () => {
     expect(messages.slice(1)).toEqual(['Asha is at 120% — over by 2 pts', undefined])
   })
 
+  it.each([
+    ['is not shown for a restored Ended sprint', '2027-03-02', undefined],
+    ['is shown for a restored Active sprint', '2027-03-12', 'Asha is at 120% — over by 6 pts'],
+  ])('%s', async (_, endDate, expectedMessage) => {
+    const { commit, stores } = await launch()
+    commit([aTeam(), aMember('Asha'), aSprint({ endDate }), ...asha(30, 36)], { intent: 'restore' })
+    expect(stores.notices.getState().warning?.message).toBe(expectedMessage)
+  })
+
   it('is one toast for several members', async () => {
     expect(await warningsFor([...asha(30, 31), anAllocation('ben', 10, 11)])).toEqual({
       messages: ['Asha and Ben are over capacity'],

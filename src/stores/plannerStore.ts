@@ -6,6 +6,7 @@ import type { Edit, Tables } from '@/types/tables'
 import { overCapacityText, worsens } from '@/utils/alerts'
 import { refuse } from '@/utils/commit/guards'
 import { stageEdits, type Intent, type Staged } from '@/utils/commit/stageEdits'
+import { isFinished } from '@/utils/sprintState'
 import { findEntry } from '@/utils/tables'
 import { limitPassed, PAYWALL_REASONS } from '@/utils/tier'
 import type { NoticeState } from './noticeStore'
@@ -109,7 +110,8 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
     const { entries, inverse, shifts } = staged
     const before = replica.state().tables
     replica.apply(entries)
-    alert(shifts)
+    const { today } = viewpoint()
+    alert(intent === 'restore' ? shifts.filter(({ sprint }) => !isFinished(sprint, today)) : shifts)
     const isSignedOutRestore = intent === 'restore' && !isOwnerSignedIn()
     const undo = (): void => {
       if (!isSignedOutRestore) revert(inverse, before)
