@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { ClashDetails } from '@/components/capacity/ClashDetails'
 import { MemberWeekSheet } from '@/components/capacity/MemberWeekSheet'
 import { PlacesSection } from '@/components/capacity/PlacesSection'
 import { TimeOffSection } from '@/components/capacity/TimeOffSection'
@@ -27,6 +28,7 @@ export function MemberScheduleScreen({ route }: ScreenProps<'MemberSchedule'>): 
           <PageTitle>{member.name}</PageTitle>
           <Hint>{`${member.role} · ${team.name}`}</Hint>
         </View>
+        <ClashDetails member={member} />
         <RowCard>
           <ListRow
             title="Working week"

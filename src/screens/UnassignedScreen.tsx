@@ -12,15 +12,17 @@ import { useTaskList } from '@/hooks/useTaskList'
 import { useToday } from '@/hooks/useViewpoint'
 import type { SprintPlan } from '@/types/plan'
 import { activePlansOf, unassignedIn } from '@/utils/overview'
+import { formatSprintName } from '@/utils/sprintName'
 
 function SprintLabel({ plan }: { plan: SprintPlan }): ReactNode {
   const navigation = useAppNavigation()
   const gate = useProGate()
+  const sprintName = useTables((tables) => formatSprintName(tables, plan.sprint))
   const assign = (): void =>
     navigation.navigate('SprintDetail', { sprintId: plan.sprint.id, sheet: 'assign' })
   return (
     <Section
-      title={plan.sprint.name}
+      title={sprintName}
       actions={
         <Button label="Assign the rest" kind="link" onPress={() => gate('rebalance', assign)} />
       }

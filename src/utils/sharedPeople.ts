@@ -1,5 +1,5 @@
 import type { DateRange, IsoDate } from '@/types/fields'
-import type { Viewpoint } from '@/types/plan'
+import type { MemberLoad, Viewpoint } from '@/types/plan'
 import type { Member, Sprint } from '@/types/records'
 import type { Tables } from '@/types/tables'
 import { roundHalfUp } from './amounts'
@@ -11,10 +11,11 @@ import { personIdOf, plansOf, teamSprintsOf } from './plans'
 import { isFinished } from './sprintState'
 import { workloadOf } from './workload'
 
-/** The days on which a person's teams together ask the most of them. */
-export type Clash = DateRange & { member: Member; percent: number; sprints: Sprint[] }
+/** One sprint's claim on a person on `date`. `percent` is their utilization × their share. */
+type Demand = { date: IsoDate; sprint: Sprint; person: MemberLoad; percent: number }
 
-type Demand = { date: IsoDate; sprint: Sprint; percent: number }
+/** The days on which a person's teams together ask the most of them. */
+export type Clash = DateRange & { member: Member; percent: number; demands: Demand[] }
 
 /** The person's place on each team, this one included. */
 export function placesOf(tables: Tables, member: Member): Member[] {
@@ -35,7 +36,7 @@ function demandsOn(tables: Tables, member: Member, viewpoint: Viewpoint): Demand
     const percent = (person.load / person.capacity) * member.sharePercent
     for (const { date, available } of workingDaysOf(scheduleOf(plan.roster, member, plan.sprint))) {
       if (date >= today && available > 0 && percent > (byDate.get(date)?.percent ?? 0)) {
-        byDate.set(date, { date, sprint: plan.sprint, percent })
+        byDate.set(date, { date, sprint: plan.sprint, person, percent })
       }
     }
   }
@@ -54,12 +55,17 @@ function worstClash(tables: Tables, places: readonly Member[], viewpoint: Viewpo
     if (shared.length < 2 || percent <= 100) continue
     const sprints = shared.map(({ sprint }) => sprint)
     if (!worst || percent > worst.percent) {
-      worst = { member, percent, sprints, startDate: date, endDate: date }
-    } else if (worst.sprints.every((sprint) => sprints.includes(sprint))) {
+      worst = { member, percent, demands: shared, startDate: date, endDate: date }
+    } else if (worst.demands.every(({ sprint }) => sprints.includes(sprint))) {
       worst.endDate = date
     }
   }
   return worst
+}
+
+/** The highest clash of the person that `member` belongs to; null when they are not overbooked. */
+export function findClash(tables: Tables, member: Member, viewpoint: Viewpoint): Clash | null {
+  return worstClash(tables, placesOf(tables, member), viewpoint)
 }
 
 /** Everyone on several teams whose overlapping sprints ask for more than they have. */

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react'
 import { Banner } from '@/components/shared/Banner'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useTables } from '@/hooks/useTables'
 import { overByText } from '@/utils/alerts'
 import type { Overview } from '@/utils/overview'
+import { formatSprintName } from '@/utils/sprintName'
 import { counted, percentText } from '@/utils/words'
 
 const TITLE = 'The team is stretched'
 
 export function StretchedBanner({ overview }: { overview: Overview }): ReactNode {
   const navigation = useAppNavigation()
+  const tables = useTables((allTables) => allTables)
   const [worst, ...others] = overview.overbooked
   if (!overview.stretched) return null
   if (!worst) {
@@ -22,7 +25,7 @@ export function StretchedBanner({ overview }: { overview: Overview }): ReactNode
     <Banner
       tone="over"
       title={TITLE}
-      detail={`${person.member.name} is ${overByText(person, sprint.unit)} in ${sprint.name}${more}`}
+      detail={`${person.member.name} is ${overByText(person, sprint.unit)} in ${formatSprintName(tables, sprint)}${more}`}
       onPress={() => navigation.navigate('SprintDetail', { sprintId: sprint.id })}
     />
   )
