@@ -1,4 +1,4 @@
-import { aMember, anAllocation, aSprint, aTeam } from '../builders'
+import { aMember, anAllocation, aSprint, aTask, aTeam } from '../builders'
 import { expect, test } from './app'
 import { buildTickets, formatJiraExport } from './jiraExport'
 import { getTaskTitles } from './locators'
@@ -62,6 +62,33 @@ test('four taps turn a 40-ticket Jira export into load, and a refresh can be und
     await expectUtilization(app, { Asha: '40%', Ben: '80%', Carla: '120%' })
     await expect(app.heading('Tasks · 40')).toBeVisible()
     await expect(app.button('Status of Ticket 1: To Do')).toBeVisible()
+  })
+})
+
+test.describe('a refresh after a rebalance', () => {
+  const HEADER = 'Task,Points,Owner,Status'
+  const KEEP_PLAN = /^Keep my assignees and backlog moves/
+
+  test.beforeEach(async ({ app }) => {
+    const tasks = [aTask('Login', 3, { assigneeId: 'ben' }), aTask('Reset', 2, { sprintId: null })]
+    await app.open({ path: '/sprints/sprint', edits: [...edits, ...tasks], pro: true })
+    await app.tap('Import')
+  })
+
+  test('can update statuses and keep the plan', async ({ app }) => {
+    const csv = `${HEADER}\nLogin,3,Asha,Done\nReset,2,Asha,To Do`
+    await app.chooseFile('Choose a file', 'plan.csv', csv)
+    await app.toggle(KEEP_PLAN).click()
+    await app.tap('Apply 1 change')
+    await expect(app.button('Status of Login: Done')).toBeVisible()
+    await expect(app.button('Assignee of Login: Ben')).toBeVisible()
+    await expect(getTaskTitles(app)).toHaveText(['Login'])
+  })
+
+  test('has no switch when the file agrees with the plan', async ({ app }) => {
+    await app.chooseFile('Choose a file', 'plan.csv', `${HEADER}\nLogin,3,Ben,Done`)
+    await expect(app.button('Apply 1 change')).toBeVisible()
+    await expect(app.toggle(KEEP_PLAN)).toBeHidden()
   })
 })
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { Banner } from '@/components/shared/Banner'
 import { Button } from '@/components/shared/Button'
 import { RowCard } from '@/components/shared/Card'
-import { ListRow } from '@/components/shared/ListRow'
+import { ChoiceRow, ListRow } from '@/components/shared/ListRow'
 import { SelectField } from '@/components/shared/OptionSheet'
 import { usePlanner } from '@/hooks/usePlanner'
 import { getColumnName } from '@/utils/import/columns'
@@ -39,6 +39,27 @@ export function FileSprintField({ review, dispatch }: Props): ReactNode {
       value={fileSprint}
       onChange={(name) => dispatch({ type: 'setFileSprint', name })}
     />
+  )
+}
+
+/** Rendered only when the file would reassign a task or move one out of the backlog. */
+export function KeepPlanSwitch({
+  review,
+  keepsPlan,
+  dispatch,
+}: Props & { keepsPlan: boolean }): ReactNode {
+  const conflictCount = review.changes.filter(({ conflictsWithPlan }) => conflictsWithPlan).length
+  if (conflictCount === 0) return null
+  return (
+    <RowCard>
+      <ChoiceRow
+        role="switch"
+        title="Keep my assignees and backlog moves"
+        detail={`The file differs on ${counted(conflictCount, 'task')}. Statuses and estimates update either way.`}
+        checked={keepsPlan}
+        onChange={(isChecked) => dispatch({ type: 'setKeepsPlan', keepsPlan: isChecked })}
+      />
+    </RowCard>
   )
 }
 

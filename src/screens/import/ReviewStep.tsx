@@ -8,7 +8,7 @@ import type { ImportReview } from '@/utils/import/review'
 import { summarizeImport } from '@/utils/import/summarizeImport'
 import { counted } from '@/utils/words'
 import type { ImportInput, ImportState } from './importState'
-import { AdjustmentRows, FileSprintField, ReviewBanners } from './ReviewHeader'
+import { AdjustmentRows, FileSprintField, KeepPlanSwitch, ReviewBanners } from './ReviewHeader'
 import { ReviewList } from './ReviewList'
 import { buildSelection } from './reviewSections'
 import { StepPage, type StepProps } from './StepPage'
@@ -54,6 +54,11 @@ export function ReviewStep(props: Props): ReactNode {
         <Banner alert tone="over" title="This cannot be imported" detail={staged.message} />
       )}
       <FileSprintField review={review} dispatch={dispatch} />
+      <KeepPlanSwitch
+        review={review}
+        keepsPlan={state.overrides.keepsPlan ?? false}
+        dispatch={dispatch}
+      />
       <ReviewBanners review={review} dispatch={dispatch} />
       <AdjustmentRows review={review} table={input.table} dispatch={dispatch} />
       <ShiftList shifts={shifts} />

@@ -39,6 +39,7 @@ export type ImportAction =
   | { type: 'setColumn'; field: EditableField; index: number | null }
   | { type: 'setEstimateUnit'; unit: EstimateUnit }
   | { type: 'setFileSprint'; name: string | null }
+  | { type: 'setKeepsPlan'; keepsPlan: boolean }
   | { type: 'mapStatus'; text: string; mapping: StatusMapping }
   | { type: 'mapPeople'; choices: ReadonlyMap<string, PersonChoice> }
   | { type: 'selectRows'; rowNumbers: readonly number[]; isSelected: boolean }
@@ -103,6 +104,8 @@ export function reduceImport(state: ImportState, action: ImportAction): ImportSt
       return setOverrides({ estimateUnit: action.unit })
     case 'setFileSprint':
       return setOverrides({ fileSprint: action.name })
+    case 'setKeepsPlan':
+      return setOverrides({ keepsPlan: action.keepsPlan })
     case 'mapStatus':
       return setOverrides({
         statuses: new Map(overrides.statuses).set(foldText(action.text), action.mapping),

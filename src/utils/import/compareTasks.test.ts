@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest'
-import { aSprint, aTask, committed, PRO, summaryIn, TODAY } from '@test/builders'
+import { aSprint, aTask, aTeam, committed, PRO, summaryIn, TODAY } from '@test/builders'
 import { buildTables, buildTicket, formatJira, getTasks, runImport } from '@test/importFlow'
 import { tasksIn } from '@/utils/backlog'
 import { deletion, edit } from '@/utils/edits/recordEdits'
 import { describeChange, isRetitled, listWarnings } from './describeChange'
+import { summarizeImport } from './summarizeImport'
 
 const OTHER_SPRINT = aSprint({ id: 'other', name: 'Sprint 2' })
 
@@ -81,6 +82,50 @@ describe('a refresh', () => {
   })
 })
 
+describe('a refresh that keeps the plan', () => {
+  const tables = buildTables(
+    buildTicket('A-1', 'Login', 3, { assigneeId: 'ben' }),
+    buildTicket('A-2', 'Reset', 2, { assigneeId: 'asha', sprintId: null }),
+  )
+  const refreshTasks = (...rows) =>
+    runImport(tables, formatJira(...rows), { actions: [{ type: 'setKeepsPlan', keepsPlan: true }] })
+
+  test('updates a reassigned task and keeps its assignee', () => {
+    expect(getTasks(refreshTasks('A-1,Login,5,Asha,Done'))).toMatchObject([
+      { assigneeId: 'ben', estimate: 5, status: 'done' },
+    ])
+  })
+
+  test('updates a deferred task in the backlog', () => {
+    expect(getTasks(refreshTasks('A-2,Reset,2,Asha,In Progress'), null)).toMatchObject([
+      { id: 'A-2', status: 'inProgress' },
+    ])
+  })
+
+  test('assigns a new task as the file does', () => {
+    expect(getTasks(refreshTasks('A-3,Audit,1,Asha')).at(-1)).toMatchObject({
+      key: 'A-3',
+      assigneeId: 'asha',
+    })
+  })
+
+  test('describes each task as it will be saved', () => {
+    const { changes } = refreshTasks('A-1,Login,3,Asha', 'A-2,Reset,2,Asha').review
+    expect(changes.map((change) => describeChange(change, 'points', tables).summary)).toEqual([
+      'A-1 · Ben · To Do',
+      'A-2 · Asha · To Do · Stays in the backlog',
+    ])
+  })
+
+  test('excludes a deferred task from the total', () => {
+    const { review } = refreshTasks('A-1,Login,3,Asha', 'A-2,Reset,2,Asha')
+    expect(summarizeImport(review, { changes: [] })).toMatchObject({
+      taskCount: 1,
+      totalEstimate: 3,
+    })
+  })
+})
+
 describe('matching', () => {
   test('links a typed task with a unique title to its ticket', () => {
     const tables = buildTables(aTask('login', 3, { id: 'typed' }))
@@ -117,6 +162,16 @@ describe('matching', () => {
     )
     expect(edits).toEqual([])
     expect(listWarnings(review.changes[0])).toEqual(['Also in Sprint 1, which stays as it is'])
+  })
+
+  test('names the team of another sprint that has the same name', () => {
+    const tables = buildTables(
+      aTeam({ id: 'ops', name: 'Ops' }),
+      aSprint({ id: 'ops-1', teamId: 'ops' }),
+      buildTicket('A-1', 'Login', 3, { sprintId: 'ops-1' }),
+    )
+    const [change] = runImport(tables, formatJira('A-1,Login,3')).review.changes
+    expect(listWarnings(change)).toEqual(['Also in Sprint 1 (Ops), which stays as it is'])
   })
 
   test('moves a backlog task into the sprint', () => {

@@ -4,6 +4,7 @@ import type { Fields, Tables } from '@/types/tables'
 import { backlogOf, tasksIn } from '@/utils/backlog'
 import { needsNewEstimate } from '@/utils/edits/taskEdits'
 import { memberOf, planOf, plansOf, sprintsOf } from '@/utils/plans'
+import { formatSprintName } from '@/utils/sprintName'
 import { findEntry, isStub } from '@/utils/tables'
 import { getTicketId } from './keys'
 import { matchTasks, type Comparable } from './matchTasks'
@@ -25,6 +26,10 @@ export type TaskChange = {
   otherSprintName: string | null
   /** The task was carried out of the target sprint, where it still counts as planned. */
   isCarriedOver: boolean
+  /** The row reassigns `existing` or moves it out of the backlog, unless `keepsPlan` is set. */
+  conflictsWithPlan: boolean
+  /** `existing` is a backlog task that `keepsPlan` keeps out of the target sprint. */
+  staysInBacklog: boolean
 }
 
 /** A task from an earlier import that the selected rows no longer include. */
@@ -43,6 +48,8 @@ export type ComparisonInput = {
   assignees: ReadonlyMap<string, Assignee>
   /** The members who can be assigned in the target. */
   memberIds: ReadonlySet<string>
+  /** Existing tasks keep their assignee and sprint. Their other fields are still updated. */
+  keepsPlan: boolean
 }
 
 function buildNewFields(
@@ -55,13 +62,7 @@ function buildNewFields(
 }
 
 /** A blank or unreadable cell produces no field, so it never erases a stored value. */
-function buildChangedFields(
-  imported: ImportedTask,
-  existing: Task,
-  assignee: Assignee | null,
-  input: ComparisonInput,
-): Fields<'tasks'> {
-  const { sprintId, unit, memberIds } = input
+function buildChangedFields(imported: ImportedTask, existing: Task, unit: Unit): Fields<'tasks'> {
   const { title, estimate, status, source, key } = imported
   const fields: Fields<'tasks'> = {}
 
@@ -76,6 +77,16 @@ function buildChangedFields(
   ) {
     Object.assign(fields, { estimate, unit })
   }
+  return fields
+}
+
+/** The fields that move `existing` into the target and give it to `assignee`. */
+function buildPlanFields(
+  existing: Task,
+  assignee: Assignee | null,
+  { sprintId, unit, memberIds }: ComparisonInput,
+): Fields<'tasks'> {
+  const fields: Fields<'tasks'> = {}
   if (existing.sprintId !== sprintId) {
     Object.assign(fields, { sprintId, unit })
     if (existing.assigneeId !== null && !memberIds.has(existing.assigneeId))
@@ -100,7 +111,8 @@ function classifyChange(
 function indexSprintNames(tables: Tables): Map<string | null, string> {
   const names = new Map<string | null, string>()
   for (const { sprint, tasks } of plansOf(tables, sprintsOf(tables))) {
-    for (const task of tasks) if (task.key !== null) names.set(getTicketId(task), sprint.name)
+    const name = formatSprintName(tables, sprint)
+    for (const task of tasks) if (task.key !== null) names.set(getTicketId(task), name)
   }
   return names
 }
@@ -130,7 +142,7 @@ function listStaleTasks(unmatched: readonly Task[], { tasks, skipped }: TaskRead
 
 /** Compares the selected rows with the target and the backlog. Other sprints are never matched. */
 export function compareTasks(tables: Tables, input: ComparisonInput): Comparison {
-  const { sprintId, unit, reading, fileSprint, assignees } = input
+  const { sprintId, unit, reading, fileSprint, assignees, keepsPlan } = input
   const rows = reading.tasks.filter(({ sprint }) => fileSprint === null || sprint === fileSprint)
   const getAssignee = ({ assignee }: ImportedTask): Assignee | null =>
     assignees.get(assignee ?? '') ?? null
@@ -161,18 +173,21 @@ export function compareTasks(tables: Tables, input: ComparisonInput): Comparison
   const changes = rows.map((imported): TaskChange => {
     const existing = matches.get(imported) ?? null
     const assignee = getAssignee(imported)
+    const planFields = existing ? buildPlanFields(existing, assignee, input) : {}
     const fields = existing
-      ? buildChangedFields(imported, existing, assignee, input)
+      ? { ...buildChangedFields(imported, existing, unit), ...(keepsPlan ? {} : planFields) }
       : buildNewFields(imported, assignee, unit)
     const otherSprintName = existing ? null : (sprintNames.get(getTicketId(imported)) ?? null)
     return {
       kind: classifyChange(existing, fields, unit),
       imported,
       existing,
-      assignee,
+      assignee: existing && keepsPlan ? null : assignee,
       fields,
       otherSprintName,
       isCarriedOver: existing ? carriedIds.has(existing.id) : carriedMatches.has(imported),
+      conflictsWithPlan: Object.keys(planFields).length > 0,
+      staysInBacklog: keepsPlan && planFields.sprintId !== undefined,
     }
   })
 

@@ -62,6 +62,7 @@ export function describeChange(change: TaskChange, unit: Unit, tables: Tables): 
     imported.key && shortenKey(imported.key),
     assigneeName ?? unassigned,
     STATUS_NAMES[result.status ?? imported.status],
+    change.staysInBacklog && 'Stays in the backlog',
   ]
   return {
     summary: parts.filter(Boolean).join(' · '),

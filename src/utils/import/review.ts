@@ -24,6 +24,8 @@ export type ImportOverrides = {
   statuses: StatusOverrides
   /** By the name in the file. */
   people: ReadonlyMap<string, PersonChoice>
+  /** Existing tasks keep their assignee and sprint. */
+  keepsPlan?: boolean
 }
 
 export const NO_OVERRIDES: ImportOverrides = { columns: {}, statuses: new Map(), people: new Map() }
@@ -130,6 +132,7 @@ export function buildReview(
       people.flatMap(({ name, assignee }) => (assignee ? [[name, assignee]] : [])),
     ),
     memberIds: new Set(members.map(({ id }) => id)),
+    keepsPlan: overrides.keepsPlan ?? false,
   })
   const hasUnitMismatch = plan !== null && hasOnlyOtherUnit && mapping.columns.estimate.length === 0
   return {

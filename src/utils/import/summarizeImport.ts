@@ -15,13 +15,14 @@ function countKind(changes: readonly TaskChange[], kind: TaskChange['kind']): nu
   return changes.filter((change) => change.kind === kind).length
 }
 
-/** Totals the file's tasks as they would be after the import, without the unticked rows. */
+/** Totals the file's tasks that the target would hold after the import, without unticked rows. */
 export function summarizeImport(review: ImportReview, selection: ImportSelection): ImportSummary {
   const { changes, stale, reading, unit } = review
   const unchanged = changes.filter(({ kind }) => kind === 'unchanged')
   const included = [...selection.changes, ...unchanged]
+  const targetChanges = included.filter(({ staysInBacklog }) => !staysInBacklog)
   const blockedCount = countKind(changes, 'blocked')
-  const totalEstimate = sumAmounts(included, ({ existing, fields }) => {
+  const totalEstimate = sumAmounts(targetChanges, ({ existing, fields }) => {
     const task = { ...existing, ...fields }
     return (task.unit ?? unit) === unit ? (task.estimate ?? 0) : 0
   })
@@ -29,13 +30,14 @@ export function summarizeImport(review: ImportReview, selection: ImportSelection
     changed: countKind(selection.changes, 'changed'),
     new: countKind(selection.changes, 'new'),
     unchanged: unchanged.length,
+    'kept in the backlog': included.length - targetChanges.length,
     unticked: changes.length - included.length - blockedCount,
     'left the file': stale.length,
     skipped: reading.skipped.length + blockedCount,
   })
   const isUpToDate = changes.length > 0 && unchanged.length === changes.length && stale.length === 0
   return {
-    taskCount: included.length,
+    taskCount: targetChanges.length,
     totalEstimate,
     breakdown: isUpToDate ? `Already up to date · ${counts}` : counts,
   }
