@@ -6,6 +6,7 @@ import { NothingActive } from '@/components/dashboard/NothingActive'
 import { StretchedBanner } from '@/components/dashboard/StretchedBanner'
 import { TaskWarnings } from '@/components/dashboard/TaskWarnings'
 import { UtilizationHero } from '@/components/dashboard/UtilizationHero'
+import { WrapUpRows } from '@/components/dashboard/WrapUpRows'
 import { AppText } from '@/components/shared/AppText'
 import { Logo } from '@/components/shared/Logo'
 import { Page, PageList, PageScroll } from '@/components/shared/Page'
@@ -34,6 +35,7 @@ function Figures(): ReactNode {
         <Stack gap="md" style={styles.header}>
           <StretchedBanner overview={overview} />
           <ClashBanners />
+          <WrapUpRows />
           <UtilizationHero average={overview.average} activeSprints={plans.length} />
           {viewpoint.isPro && <TaskWarnings activePlans={plans} />}
           {plans.length > 0 ? <Section title="Active now" /> : <NothingActive />}

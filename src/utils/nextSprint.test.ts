@@ -1,7 +1,7 @@
 import { aSprint, aTeam, tablesOf, TODAY } from '@test/builders'
 import { expect, it } from 'vitest'
 import { settingsEdit } from './edits/recordEdits'
-import { nextSprintDraft } from './nextSprint'
+import { inheritsCalculatedCapacity, nextSprintDraft } from './nextSprint'
 
 const after = (fields, today = TODAY) =>
   nextSprintDraft(tablesOf([aTeam(), aSprint(fields)]), 'team', today)
@@ -36,3 +36,16 @@ it.each([
 ])('%s', (_name, lastEnd, today, startDate, endDate) => {
   expect(after({ endDate: lastEnd }, today)).toMatchObject({ startDate, endDate })
 })
+
+it.each([
+  [true, { unit: 'hours', calculated: true }, 'hours'],
+  [false, { unit: 'hours', calculated: false }, 'hours'],
+  [false, { unit: 'hours', calculated: true }, 'days'],
+])(
+  'inheritsCalculatedCapacity is %s after %j for a sprint in %s',
+  (expected, previousFields, unit) => {
+    const tables = tablesOf([aTeam(), aSprint(previousFields)])
+    const draft = { ...nextSprintDraft(tables, 'team', TODAY), unit }
+    expect(inheritsCalculatedCapacity(tables, draft)).toBe(expected)
+  },
+)

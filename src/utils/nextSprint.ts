@@ -2,6 +2,7 @@ import { DEFAULT_SPRINT_DAYS } from '@/constants/defaults'
 import { nameSchema, type DateRange, type IsoDate } from '@/types/fields'
 import type { Sprint } from '@/types/records'
 import type { Tables } from '@/types/tables'
+import { fullDayOf } from './availability'
 import { addDays, daysBetween, lengthOf, workingDatesIn } from './calendar'
 import { rosterOf, settingsOf, teamSprintsOf } from './plans'
 import { parseWith } from './validate'
@@ -50,4 +51,14 @@ export function nextSprintDraft(tables: Tables, teamId: string, today: IsoDate):
   const name = parseWith(nameSchema, nameAfter(last.name))
   const dates = datesAfter(last, rosterOf(tables, teamId)?.team.workdays ?? [], today)
   return { name: name.ok ? name.value : plainName, teamId, unit: last.unit, ...dates }
+}
+
+/** Whether the team's previous sprint in the unit of `draft` is calculated, and a rate is still set. */
+export function inheritsCalculatedCapacity(tables: Tables, draft: SprintDraft): boolean {
+  const team = rosterOf(tables, draft.teamId)?.team
+  if (!team || fullDayOf(team, draft.unit) === null) return false
+  const previousSprint = teamSprintsOf(tables, team.id)
+    .filter(({ unit, startDate }) => unit === draft.unit && startDate <= draft.startDate)
+    .at(-1)
+  return previousSprint?.calculated ?? false
 }

@@ -95,6 +95,34 @@ test('the old sprint still reads 60% after its tasks are carried', async ({ app,
   await expect(getSprintCards(app).last()).toHaveText(/^Sprint 1.*60% done/)
 })
 
+test('a wrapped-up sprint no longer offers the wrap-up', async ({ app, page }) => {
+  await openWrapUp(app)
+  await app.tap('Create next sprint')
+  await expect(app.heading('Sprint 2')).toBeVisible()
+  await page.goto('/sprints/sprint')
+  await expect(app.heading('Sprint 1')).toBeVisible()
+  await expect(app.button(/^Wrap up/)).toBeHidden()
+})
+
+test('the Dashboard links to the wrap-up until it is done', async ({ app }) => {
+  await app.open({ edits: [...sprintEdits, ...taskEdits], now: getNoon('2027-03-15'), pro: true })
+  await app.tap(/^Wrap up Sprint 1/)
+  await app.tap('Create next sprint')
+  await expect(app.heading('Sprint 2')).toBeVisible()
+  await app.tap('Back')
+  await expect(app.heading('Active now')).toBeVisible()
+  await expect(app.button(/^Wrap up/)).toBeHidden()
+})
+
+test('New sprint inherits calculated capacity', async ({ app }) => {
+  const edits = [aTeam(), aMember('Asha'), aSprint({ unit: 'hours', calculated: true })]
+  await app.open({ edits, now: getNoon('2027-03-15') })
+  await app.tap('Plan a sprint')
+  await app.tap('Save')
+  await app.tap('Open')
+  await expect(app.field('Capacity for Asha')).toHaveValue('80')
+})
+
 test('a ticket that the next sprint already has is not carried', async ({ app }) => {
   const ticket = { source: 'Jira', key: 'PAY-2' }
   const edits = [

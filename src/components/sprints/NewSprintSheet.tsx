@@ -6,7 +6,7 @@ import { useForm } from '@/hooks/useForm'
 import { usePlanner } from '@/hooks/usePlanner'
 import { useProGate } from '@/hooks/useProGate'
 import { edit } from '@/utils/edits/recordEdits'
-import { nextSprintDraft, type SprintDraft } from '@/utils/nextSprint'
+import { inheritsCalculatedCapacity, nextSprintDraft, type SprintDraft } from '@/utils/nextSprint'
 import { findEntry } from '@/utils/tables'
 import { isValidDraft, SprintFields } from './SprintFields'
 
@@ -29,7 +29,9 @@ export function NewSprintSheet({ teamId, onClose }: Props): ReactNode {
     // A double tap calls this twice before a re-render, with the same `sprintId`.
     if (findEntry(tables(), 'sprints', sprintId)) return
     gate('sprints', () => {
-      if (!commit([edit('sprints', sprintId, { ...form.values, archived: false })]).ok) return
+      const calculated = inheritsCalculatedCapacity(tables(), form.values)
+      const fields = { ...form.values, archived: false, calculated }
+      if (!commit([edit('sprints', sprintId, fields)]).ok) return
       onClose()
       const run = (): void => navigation.navigate('SprintDetail', { sprintId })
       notify({ message: 'Sprint created', action: { label: 'Open', run } })
