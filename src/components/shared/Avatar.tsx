@@ -3,10 +3,11 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { RADIUS } from '@/constants/layout'
 import { themedStyles } from '@/hooks/usePalette'
+import { getInitials } from '@/utils/initials'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 
-/** A person's initial, or an empty seat for null. */
+/** The initials of `name`, or the unassigned icon for null. */
 export function Avatar({ name }: { name: string | null }): ReactNode {
   const styles = useStyles()
   return (
@@ -15,7 +16,7 @@ export function Avatar({ name }: { name: string | null }): ReactNode {
         <Icon of={UserRoundPlus} size={15} colour="muted" />
       ) : (
         <AppText type="monogram" colour="accentText" allowFontScaling={false}>
-          {Array.from(name)[0]?.toUpperCase()}
+          {getInitials(name)}
         </AppText>
       )}
     </View>

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useLayoutEffect, useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
 import { IconButton } from '@/components/shared/Button'
@@ -9,7 +9,7 @@ import { Icon } from '@/components/shared/Icon'
 import { AmountInput, Input } from '@/components/shared/Input'
 import { OptionSheet } from '@/components/shared/OptionSheet'
 import { Press } from '@/components/shared/Press'
-import { SPACE } from '@/constants/layout'
+import { SPACE, WIDE_FROM } from '@/constants/layout'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNumberDraft, useTextDraft } from '@/hooks/useInlineDraft'
 import { useLayout } from '@/hooks/useLayout'
@@ -23,6 +23,22 @@ import { taskEdit } from '@/utils/edits/taskEdits'
 import { STATUS_NAMES, unitSign } from '@/utils/words'
 import { STATUS_LOOKS, STATUS_OPTIONS } from './statusLooks'
 import { AssigneeSheet } from './taskOptions'
+
+const ASSIGNEE_NAME_WIDTH = 80
+/** In a narrower two-column window, the name would leave too little room for the title. */
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 1220
+
+function AssigneeName({ name }: { name: string }): ReactNode {
+  const { twoColumns, textScale } = useLayout()
+  const windowWidth = useWindowDimensions().width / textScale
+  if (windowWidth < (twoColumns ? MIN_TWO_COLUMN_WINDOW_WIDTH : WIDE_FROM)) return null
+  const style = [styles.assigneeName, { width: ASSIGNEE_NAME_WIDTH * textScale }]
+  return (
+    <AppText type="support" colour="muted" numberOfLines={2} style={style}>
+      {name}
+    </AppText>
+  )
+}
 
 /** Lets the assignee's bar follow an estimate that is typed but not yet saved. */
 function useLiveEstimate(memberId: string | null, difference: number): void {
@@ -38,7 +54,7 @@ function useLiveEstimate(memberId: string | null, difference: number): void {
 export function TaskRow({ task }: { task: Task }): ReactNode {
   const navigation = useAppNavigation()
   const { commit, today } = usePlanner()
-  const { cramped } = useLayout()
+  const { cramped, wide } = useLayout()
   const { unit, assignee } = useTaskFacts(task)
   const [open, setOpen] = useState<'title' | 'status' | 'assignee' | null>(null)
   const close = (): void => setOpen(null)
@@ -99,8 +115,10 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
           <Press
             label={`Assignee of ${task.title}: ${assignee ?? 'Unassigned'}`}
             onPress={() => setOpen('assignee')}
+            style={[styles.line, styles.assignee]}
           >
             <Avatar name={assignee} />
+            {wide && <AssigneeName name={assignee ?? 'Unassigned'} />}
           </Press>
           <IconButton
             label={`Edit ${task.title}`}
@@ -143,5 +161,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   centred: { alignItems: 'center' },
   estimate: { textAlign: 'right' },
+  assignee: { paddingHorizontal: 6 },
+  assigneeName: { marginLeft: SPACE.sm },
   problem: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
 })
