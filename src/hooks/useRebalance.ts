@@ -1,8 +1,15 @@
 import { useMemo, useState } from 'react'
 import type { SprintSummary } from '@/types/plan'
-import { buildProposalEdits, type BalanceGoal, type Proposal } from '@/utils/balance/proposal'
+import {
+  buildProposalEdits,
+  getTasksWithOutcome,
+  type BalanceGoal,
+  type Proposal,
+} from '@/utils/balance/proposal'
 import { formatAppliedNotice } from '@/utils/balance/proposalText'
+import { taskMoves } from '@/utils/edits/taskEdits'
 import { planOf } from '@/utils/plans'
+import { counted } from '@/utils/words'
 import { useDebouncedValue } from './useDebouncedValue'
 import { usePlanner } from './usePlanner'
 import { useProposal } from './useProposal'
@@ -24,6 +31,8 @@ export type Rebalance = {
   setSameRole: (sameRole: boolean) => void
   /** Saves the proposal as one undoable commit. Returns false if it saved nothing. */
   applyProposal: () => boolean
+  /** Moves the tasks that fit nobody to the backlog. Returns false if it saved nothing. */
+  deferUnassigned: () => boolean
 }
 
 type Options = { goal: BalanceGoal; isEnabled: boolean }
@@ -50,11 +59,21 @@ export function useRebalance(summary: SprintSummary, { goal, isEnabled }: Option
     )
   }
 
+  // The store can be ahead of this render: after a sync, or after the first tap of a double tap.
+  const isStale = ({ request }: Proposal): boolean =>
+    request.plan !== planOf(tables(), plan.sprint.id)
+
   function applyProposal(): boolean {
-    // The store can be ahead of this render: after a sync, or after the first tap of a double tap.
-    if (proposal?.request.plan !== planOf(tables(), plan.sprint.id)) return false
+    if (!proposal || isStale(proposal)) return false
     const edits = buildProposalEdits(tables(), proposal)
     return commit(edits, { undoable: formatAppliedNotice(proposal) }).ok
+  }
+
+  function deferUnassigned(): boolean {
+    if (!proposal || isStale(proposal)) return false
+    const tasks = getTasksWithOutcome(proposal, 'unassigned')
+    const undoable = `${counted(tasks.length, 'task')} moved to the backlog`
+    return commit(taskMoves(tables(), tasks, null), { undoable }).ok
   }
 
   return {
@@ -66,5 +85,6 @@ export function useRebalance(summary: SprintSummary, { goal, isEnabled }: Option
     togglePin,
     setSameRole,
     applyProposal,
+    deferUnassigned,
   }
 }

@@ -135,6 +135,30 @@ test.describe('Rebalance', () => {
   }
 })
 
+test.describe('Rebalance with planned loads and no tasks', () => {
+  test.beforeEach(async ({ app }) => {
+    const edits = [
+      ...TEAM_EDITS,
+      anAllocation('asha', 10, 12),
+      anAllocation('ben', 20, 5),
+      anAllocation('carla', 5),
+    ]
+    await app.open({ path: '/sprints/sprint?sheet=rebalance', pro: true, edits })
+    await expect(app.text('This sprint needs tasks first')).toBeVisible()
+  })
+
+  test('proposes moves after the conversion', async ({ app }) => {
+    await app.tap('Turn planned load into tasks', app.dialog('Rebalance'))
+    await expect(app.text('12 pts · Asha to Ben')).toBeVisible()
+  })
+
+  test('links to Import', async ({ app, page }) => {
+    await app.tap('Import tasks')
+    await expect(page).toHaveURL(/import.*sprint/)
+    await expect(app.dialog('Rebalance')).toBeHidden()
+  })
+})
+
 test.describe('a capacity that was never entered', () => {
   test.beforeEach(({ app }) => openRebalance(app, MISSING_CAPACITY_EDITS))
 
@@ -181,6 +205,22 @@ test.describe('Assign the rest', () => {
     await app.tap('Assign 2 tasks')
     await expectBarValue(app, 'Utilization of Ben', '90%')
     await expectBarValue(app, 'Utilization of Carla', '88%')
+    await expect(app.text('13 pts unassigned')).toBeVisible()
+  })
+
+  test('sends the tasks that fit nobody to the backlog and keeps the plan', async ({ app }) => {
+    await app.tap('Send to the backlog')
+    await expect(app.toast()).toContainText('1 task moved to the backlog')
+    await expect(app.button('Assign 2 tasks')).toBeEnabled()
+  })
+
+  test('offers the backlog, with Undo, when nothing fits', async ({ app }) => {
+    await app.tap('Assign 2 tasks')
+    await app.tap('Assign the rest')
+    await app.tap('Send to the backlog')
+    await expect(app.dialog('Assign the rest')).toBeHidden()
+    await expect(app.text('13 pts unassigned')).toBeHidden()
+    await app.tap('Undo')
     await expect(app.text('13 pts unassigned')).toBeVisible()
   })
 

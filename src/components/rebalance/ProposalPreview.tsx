@@ -3,6 +3,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '@/components/shared/Banner'
+import { Button } from '@/components/shared/Button'
 import { Hint } from '@/components/shared/Field'
 import { ChoiceRow } from '@/components/shared/ListRow'
 import { PagedRows } from '@/components/shared/PagedRows'
@@ -12,7 +13,7 @@ import { usePreview } from '@/hooks/usePreview'
 import type { Rebalance } from '@/hooks/useRebalance'
 import { useTables } from '@/hooks/useTables'
 import type { LoadShift, MemberLoad } from '@/types/plan'
-import { buildProposalEdits, type Proposal } from '@/utils/balance/proposal'
+import { buildProposalEdits, countMoves, type Proposal } from '@/utils/balance/proposal'
 import {
   formatHeadline,
   formatNoRoomWarning,
@@ -24,14 +25,14 @@ import { MoveRow } from './MoveRow'
 
 const PAGE_SIZE = 5
 
-type Props = { proposal: Proposal; rebalance: Rebalance }
+type Props = { proposal: Proposal; rebalance: Rebalance; onClose: () => void }
 
 function applyShifts(people: readonly MemberLoad[], shifts: readonly LoadShift[]): MemberLoad[] {
   const shiftedById = new Map(shifts.map(({ after }) => [after.member.id, after]))
   return people.map((person) => shiftedById.get(person.member.id) ?? person)
 }
 
-export function ProposalPreview({ proposal, rebalance }: Props): ReactNode {
+export function ProposalPreview({ proposal, rebalance, onClose }: Props): ReactNode {
   const { goal, plan, people } = proposal.request
   const tables = useTables((all) => all)
   const preview = usePreview(buildProposalEdits(tables, proposal))
@@ -43,16 +44,27 @@ export function ProposalPreview({ proposal, rebalance }: Props): ReactNode {
   const roleCount = new Set(people.map(({ member }) => foldText(member.role))).size
   const hasRoleSwitch = goal === 'rebalance' && roleCount > 1 && proposal.rows.length > 0
 
+  function deferUnassigned(): void {
+    if (rebalance.deferUnassigned() && countMoves(proposal) === 0) onClose()
+  }
+
   return (
     <>
       <Headline {...formatHeadline(proposal, stillOver)} />
       {stillOverWarning && <Banner tone="over" {...stillOverWarning} />}
       {noRoomWarning && (
-        <Banner
-          tone="caution"
-          icon={goal === 'rebalance' ? Inbox : UserRoundX}
-          {...noRoomWarning}
-        />
+        <Banner tone="caution" icon={goal === 'rebalance' ? Inbox : UserRoundX} {...noRoomWarning}>
+          {goal === 'assign' && (
+            <Button
+              label="Send to the backlog"
+              icon={Inbox}
+              kind="secondary"
+              small
+              disabled={!rebalance.canApply}
+              onPress={deferUnassigned}
+            />
+          )}
+        </Banner>
       )}
       <PagedRows
         items={proposal.rows}

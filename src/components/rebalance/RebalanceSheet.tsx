@@ -2,11 +2,14 @@ import type { ReactNode } from 'react'
 import { Button } from '@/components/shared/Button'
 import { Sheet } from '@/components/shared/Sheet'
 import type { SprintSheetProps } from '@/components/sprints/sprintSheet'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useMissingCapacities } from '@/hooks/useMissingCapacities'
+import { usePlannedLoadConversion } from '@/hooks/usePlannedLoadConversion'
 import { useRebalance } from '@/hooks/useRebalance'
 import { useToday } from '@/hooks/useViewpoint'
 import { countMoves, type BalanceGoal } from '@/utils/balance/proposal'
 import { formatApplyLabel } from '@/utils/balance/proposalText'
+import { hasTasks } from '@/utils/commit/guards'
 import { isFinished } from '@/utils/sprintState'
 import { Headline } from './Headline'
 import { MissingCapacities } from './MissingCapacities'
@@ -20,11 +23,14 @@ type Props = SprintSheetProps & { goal: BalanceGoal }
 export function RebalanceSheet({ summary, goal, onClose }: Props): ReactNode {
   const { sprint } = summary.plan
   const isSprintFinished = isFinished(sprint, useToday())
+  const navigation = useAppNavigation()
+  const needsTasks = !hasTasks(summary.plan)
+  const convertPlannedLoad = usePlannedLoadConversion(summary)
   const capacityForm = useMissingCapacities(summary)
   const needsCapacities = capacityForm.missingCount > 0
   const rebalance = useRebalance(summary, {
     goal,
-    isEnabled: !isSprintFinished && !needsCapacities,
+    isEnabled: !isSprintFinished && !needsTasks && !needsCapacities,
   })
   const { proposal } = rebalance
 
@@ -45,6 +51,35 @@ export function RebalanceSheet({ summary, goal, onClose }: Props): ReactNode {
           title="This sprint is over"
           detail="Work can be moved this way only in an Active or Upcoming sprint."
         />
+      </Sheet>
+    )
+  }
+
+  if (needsTasks) {
+    const openImport = (): void => {
+      onClose()
+      navigation.navigate('Import', { sprintId: sprint.id })
+    }
+    return (
+      <Sheet
+        {...sheetProps}
+        footer={renderFooter(<Button label="Import tasks" grow onPress={openImport} />)}
+      >
+        <Headline
+          title="This sprint needs tasks first"
+          detail={
+            convertPlannedLoad
+              ? 'On Pro, load comes from tasks. Import yours, or start with one task for each planned load.'
+              : 'On Pro, load comes from tasks. Add some, or import them from your tracker.'
+          }
+        />
+        {convertPlannedLoad && (
+          <Button
+            label="Turn planned load into tasks"
+            kind="secondary"
+            onPress={convertPlannedLoad}
+          />
+        )}
       </Sheet>
     )
   }
@@ -73,7 +108,7 @@ export function RebalanceSheet({ summary, goal, onClose }: Props): ReactNode {
   return (
     <Sheet {...sheetProps} footer={hasNoMoves ? closeFooter : renderFooter(applyButton)}>
       {proposal ? (
-        <ProposalPreview proposal={proposal} rebalance={rebalance} />
+        <ProposalPreview proposal={proposal} rebalance={rebalance} onClose={onClose} />
       ) : (
         <Headline title="Finding the best plan…" detail="Nothing changes until you apply it." />
       )}
