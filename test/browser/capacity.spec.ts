@@ -53,6 +53,13 @@ test('calculating can leave typed capacities unchanged', async ({ app }) => {
   await expect(app.field('Capacity for Asha')).toHaveValue('3')
 })
 
+test('calculating previews the utilization of a replaced capacity', async ({ app }) => {
+  const edits = [...teamEdits, aSprint({ unit: 'days' }), anAllocation('asha', 20, 12)]
+  await app.open({ path: '/sprints/sprint', edits })
+  await app.tap('Calculate capacity')
+  await expect(app.bar('Asha, from 60% to')).toHaveAttribute('aria-valuetext', '120%')
+})
+
 test('one tap reverts a typed override', async ({ app }) => {
   await openCalculated(app, '/sprints/sprint')
   await app.field('Capacity for Ben').fill('30')

@@ -4,7 +4,9 @@ import { Button } from '@/components/shared/Button'
 import { RowCard } from '@/components/shared/Card'
 import { TextField } from '@/components/shared/Input'
 import { ChoiceRow, ListRow } from '@/components/shared/ListRow'
+import { Section } from '@/components/shared/Section'
 import { Sheet } from '@/components/shared/Sheet'
+import { ShiftList } from '@/components/shared/ShiftList'
 import type { SprintSheetProps } from '@/components/sprints/sprintSheet'
 import { usePlanner } from '@/hooks/usePlanner'
 import { usePreview } from '@/hooks/usePreview'
@@ -80,20 +82,23 @@ export function CalculateSheet({ summary, onClose }: SprintSheetProps): ReactNod
           />
         </RowCard>
       )}
+      {plan && preview.ok && <ShiftList shifts={preview.shifts} />}
       {plan && (
-        <RowCard>
-          {people.map((person) => (
-            <ListRow
-              key={person.member.id}
-              title={person.member.name}
-              detail={
-                kept.includes(person)
-                  ? `Stays at ${amountText(person.capacity, sprint.unit)}, as typed`
-                  : workingText(plan, person.member, today)
-              }
-            />
-          ))}
-        </RowCard>
+        <Section title="New capacities">
+          <RowCard>
+            {people.map((person) => (
+              <ListRow
+                key={person.member.id}
+                title={person.member.name}
+                detail={
+                  kept.includes(person)
+                    ? `Stays at ${amountText(person.capacity, sprint.unit)}, as typed`
+                    : workingText(plan, person.member, today)
+                }
+              />
+            ))}
+          </RowCard>
+        </Section>
       )}
     </Sheet>
   )
