@@ -10,6 +10,8 @@ export type TaskList = {
   shown: readonly Task[]
   filter: TaskFilter
   narrow: (filter: Partial<TaskFilter>) => void
+  /** Replaces the whole filter; undefined shows every task. The function's identity is stable. */
+  filterByAssignee: (assigneeId: string | undefined) => void
   mode: TaskListMode
   setMode: (mode: TaskListMode) => void
   selectedIds: ReadonlySet<string>
@@ -32,11 +34,17 @@ export function useTaskList(all: readonly Task[]): TaskList {
     })
   }, [])
 
+  const filterByAssignee = useCallback((assigneeId: string | undefined) => {
+    setFilter({ ...NO_FILTER, assigneeId })
+    setMode((current) => (current === 'reorder' ? 'edit' : current))
+  }, [])
+
   return {
     all,
     shown: useMemo(() => filterTasks(all, applied), [all, applied]),
     filter,
     narrow: (changes) => setFilter({ ...filter, ...changes }),
+    filterByAssignee,
     mode: isPro ? mode : 'read',
     setMode(next) {
       // Order is among all the tasks, so none may be hidden while it is set.

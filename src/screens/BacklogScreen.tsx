@@ -1,6 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox'
-import { useRef, type ReactNode } from 'react'
-import { StyleSheet, type FlatList } from 'react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { Input } from '@/components/shared/Input'
 import { BackButton, Page, PageList, PageTitle } from '@/components/shared/Page'
@@ -10,6 +10,7 @@ import { TaskListFooter } from '@/components/tasks/TaskListFooter'
 import { taskRow } from '@/components/tasks/TaskListRow'
 import { TaskToolbar } from '@/components/tasks/TaskToolbar'
 import { SPACE } from '@/constants/layout'
+import { useListScroll } from '@/hooks/useListScroll'
 import { useTables } from '@/hooks/useTables'
 import { useTaskList } from '@/hooks/useTaskList'
 import { useIsPro } from '@/hooks/useViewpoint'
@@ -22,7 +23,7 @@ export function BacklogScreen(): ReactNode {
   const isPro = useIsPro()
   const list = useTaskList(useTables(backlogOf))
   const people = useTables(membersOf)
-  const scroller = useRef<FlatList<Task>>(null)
+  const listScroll = useListScroll<Task>()
   const hasTasks = list.all.length > 0
 
   const header = (
@@ -52,19 +53,13 @@ export function BacklogScreen(): ReactNode {
   return (
     <Page leading={<BackButton />} actions={<TaskActions />}>
       <PageList
-        ref={scroller}
+        {...listScroll.listProps}
         data={list.shown}
         renderItem={({ item, index }) => taskRow(list, item, index)}
         initialNumToRender={10}
         ListHeaderComponent={header}
       />
-      {isPro && (
-        <TaskListFooter
-          sprintId={null}
-          list={list}
-          onAdded={() => scroller.current?.scrollToEnd()}
-        />
-      )}
+      {isPro && <TaskListFooter sprintId={null} list={list} onAdded={listScroll.scrollToEnd} />}
     </Page>
   )
 }

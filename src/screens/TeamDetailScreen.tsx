@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, type FlatList, type TextInput } from 'react-native'
+import { StyleSheet, type TextInput } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { ProOnly } from '@/components/paywall/ProOnly'
 import { Button } from '@/components/shared/Button'
@@ -14,8 +14,10 @@ import { MemberRow } from '@/components/teams/MemberRow'
 import { NewMemberField } from '@/components/teams/NewMemberField'
 import { PasteMembersSheet } from '@/components/teams/PasteMembersSheet'
 import { TeamLinks } from '@/components/teams/TeamLinks'
+import { DEFAULT_TEAM_NAME } from '@/constants/defaults'
 import { SPACE } from '@/constants/layout'
 import { useTextDraft } from '@/hooks/useInlineDraft'
+import { useListScroll } from '@/hooks/useListScroll'
 import { usePlanner } from '@/hooks/usePlanner'
 import { useTables } from '@/hooks/useTables'
 import { useIsPro } from '@/hooks/useViewpoint'
@@ -35,9 +37,17 @@ function TeamEditor({ teamId, roster }: { teamId: string; roster: Roster | null 
     (text) => edit('teams', teamId, { name: text }),
     nameSchema,
   )
-  const scroller = useRef<FlatList<Member>>(null)
+  const { commit, tables } = usePlanner()
+  const listScroll = useListScroll<Member>()
   const memberInput = useRef<TextInput>(null)
   const [pasting, setPasting] = useState(false)
+
+  function openPasteSheet(): void {
+    // A tap does not blur the name field on a phone, so its draft is saved here.
+    if (!name.finish()) return
+    if (!rosterOf(tables(), teamId)) commit([edit('teams', teamId, { name: DEFAULT_TEAM_NAME })])
+    setPasting(true)
+  }
 
   const header = (
     <Stack gap="sm" style={styles.header}>
@@ -54,14 +64,7 @@ function TeamEditor({ teamId, roster }: { teamId: string; roster: Roster | null 
       />
       <Section
         title={`Members · ${members.length}`}
-        actions={
-          <Button
-            label="Paste a list"
-            kind="link"
-            disabled={!roster}
-            onPress={() => setPasting(true)}
-          />
-        }
+        actions={<Button label="Paste a list" kind="link" onPress={openPasteSheet} />}
       />
       {members.length === 0 && (
         <Hint>Type a name below and press Enter. Members never need to sign in.</Hint>
@@ -77,13 +80,13 @@ function TeamEditor({ teamId, roster }: { teamId: string; roster: Roster | null 
         <NewMemberField
           teamId={teamId}
           input={memberInput}
-          onAdded={() => scroller.current?.scrollToEnd()}
+          onAdded={() => listScroll.scrollToIndex(members.length)}
         />
       }
     >
       <GestureHandlerRootView>
         <PageList
-          ref={scroller}
+          {...listScroll.listProps}
           data={members}
           renderItem={({ item, index }) => (
             <MemberRow member={item} first={index === 0} last={index === members.length - 1} />

@@ -1,26 +1,26 @@
 import Calculator from 'lucide-react-native/icons/calculator'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import type { StyleProp, ViewStyle } from 'react-native'
 import { Button } from '@/components/shared/Button'
 import { Row } from '@/components/shared/Stack'
-import { SPACE } from '@/constants/layout'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useCalculate } from '@/hooks/useCalculate'
+import { useLayout } from '@/hooks/useLayout'
 import type { Sprint } from '@/types/records'
 
-export const CapacityTools = memo(function CapacityTools({
-  sprint,
-}: {
-  sprint: Sprint
-}): ReactNode {
+type Props = { sprint: Sprint; style?: StyleProp<ViewStyle> }
+
+export const CapacityTools = memo(function CapacityTools({ sprint, style }: Props): ReactNode {
+  // Without their icons, both buttons fit on one line of a small phone.
+  const { cramped } = useLayout()
   const navigation = useAppNavigation()
   const calculate = useCalculate(sprint.id, () => navigation.setParams({ sheet: 'calculate' }))
   return (
-    <Row wrap style={styles.frame}>
+    <Row wrap style={style}>
       <Button
         label="Calculate capacity"
-        icon={Calculator}
+        icon={cramped ? undefined : Calculator}
         kind="secondary"
         small
         grow
@@ -28,7 +28,7 @@ export const CapacityTools = memo(function CapacityTools({
       />
       <Button
         label="Availability"
-        icon={CalendarDays}
+        icon={cramped ? undefined : CalendarDays}
         kind="secondary"
         small
         grow
@@ -37,5 +37,3 @@ export const CapacityTools = memo(function CapacityTools({
     </Row>
   )
 })
-
-const styles = StyleSheet.create({ frame: { paddingVertical: SPACE.md } })

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { Banner } from '@/components/shared/Banner'
+import { UtilizationBar } from '@/components/shared/Bar'
 import { Button } from '@/components/shared/Button'
 import { Card } from '@/components/shared/Card'
 import { Hint } from '@/components/shared/Field'
@@ -14,7 +15,7 @@ import type { SprintSummary } from '@/types/plan'
 import { unassignedIn } from '@/utils/overview'
 import { amountText } from '@/utils/words'
 import { utilizationOf } from '@/utils/workload'
-import { SprintProgress } from './SprintCard'
+import { ProgressFigures } from './SprintCard'
 
 /** The whole team's work against its capacity, and the ways to fix a misfit. */
 export function PlannedCard({ summary }: { summary: SprintSummary }): ReactNode {
@@ -47,7 +48,8 @@ export function PlannedCard({ summary }: { summary: SprintSummary }): ReactNode 
             />
           )}
         </Row>
-        {state !== 'upcoming' && <SprintProgress summary={summary} />}
+        <UtilizationBar label="Team utilization" percent={team.percent} />
+        {state !== 'upcoming' && <ProgressFigures summary={summary} />}
         {workload.carried > 0 && (
           <Hint>{`Includes ${amount(workload.carried)} carried over to later.`}</Hint>
         )}

@@ -67,7 +67,7 @@ export function SprintCardFrame(props: { summary: SprintSummary; children: React
   )
 }
 
-export function SprintProgress({ summary }: { summary: SprintSummary }): ReactNode {
+export function ProgressFigures({ summary }: { summary: SprintSummary }): ReactNode {
   const figures = {
     done: `${summary.donePercent}% done`,
     burned: `${percentText(summary.burnedPercent)} burned`,
@@ -75,7 +75,6 @@ export function SprintProgress({ summary }: { summary: SprintSummary }): ReactNo
   }
   return (
     <Stack gap="sm">
-      <ProgressBar label="Done" percent={summary.donePercent} />
       <Row spread wrap>
         {Object.entries(figures).map(([key, figure]) => (
           <AppText key={key} type="figure" colour="muted">
@@ -84,6 +83,15 @@ export function SprintProgress({ summary }: { summary: SprintSummary }): ReactNo
         ))}
       </Row>
       {summary.byTime && <Hint>Done and burned are measured by time.</Hint>}
+    </Stack>
+  )
+}
+
+function SprintProgress({ summary }: { summary: SprintSummary }): ReactNode {
+  return (
+    <Stack gap="sm">
+      <ProgressBar label="Done" percent={summary.donePercent} />
+      <ProgressFigures summary={summary} />
     </Stack>
   )
 }

@@ -10,13 +10,22 @@ import { Row, Stack } from '@/components/shared/Stack'
 import { useLayout } from '@/hooks/useLayout'
 import { usePlanner } from '@/hooks/usePlanner'
 import { useTaskFacts } from '@/hooks/useTaskFacts'
+import type { Task } from '@/types/records'
 import { newTasks } from '@/utils/edits/taskEdits'
-import { findEntry } from '@/utils/tables'
+import { findEntry, findLive } from '@/utils/tables'
 import { parseNumber, problemOf } from '@/utils/validate'
 import { unitSign } from '@/utils/words'
 import { AssigneeSheet } from './taskOptions'
 
-type Props = { sprintId: string | null; onAdded: () => void }
+type Props = { sprintId: string | null; onAdded: (task: Task) => void }
+
+const MAX_NOTICE_TITLE_LENGTH = 40
+
+function formatAddedNotice(title: string): string {
+  const characters = Array.from(title.trim())
+  const ellipsis = characters.length > MAX_NOTICE_TITLE_LENGTH ? '…' : ''
+  return `Added “${characters.slice(0, MAX_NOTICE_TITLE_LENGTH).join('')}${ellipsis}”`
+}
 
 /** Takes task after task. The assignee stays chosen from one to the next. */
 export function QuickAdd({ sprintId, onAdded }: Props): ReactNode {
@@ -38,14 +47,15 @@ export function QuickAdd({ sprintId, onAdded }: Props): ReactNode {
     if (!estimate.ok || findEntry(tables(), 'tasks', taskId)) return
     const task = { id: taskId, title, estimate: estimate.value, assigneeId }
     const edits = newTasks(tables(), sprintId, [task], today())
-    const outcome = commit(edits, { quiet: true, undoable: 'Task added' })
+    const outcome = commit(edits, { quiet: true, undoable: formatAddedNotice(title) })
     setRefusal(outcome.ok ? null : outcome.message)
     titleInput.current?.focus()
     if (!outcome.ok) return
     setTaskId(newId())
     setTitle('')
     setTyped('')
-    requestAnimationFrame(onAdded)
+    const savedTask = findLive(tables(), 'tasks', taskId)
+    if (savedTask) onAdded(savedTask)
   }
 
   return (

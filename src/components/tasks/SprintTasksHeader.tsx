@@ -28,7 +28,7 @@ export function SprintTasksHeader({
         title={tasks.length > 0 ? `Tasks · ${count}` : 'Tasks'}
         actions={isPro && <TaskActions sprintId={sprint.id} />}
       />
-      {!isPro && <TasksLocked kept={tasks.length > 0} />}
+      {!isPro && tasks.length === 0 && <TasksLocked kept={false} />}
       <TaskToolbar list={list} people={roster.members} />
       {isPro && tasks.length === 0 && (
         <EmptyState

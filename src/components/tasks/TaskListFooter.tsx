@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 import { Button } from '@/components/shared/Button'
 import { PageFooter } from '@/components/shared/Page'
 import type { TaskList } from '@/hooks/useTaskList'
+import type { Task } from '@/types/records'
+import { filterTasks, NO_FILTER } from '@/utils/taskFilter'
 import { MoveTasks } from './MoveTasks'
 import { QuickAdd } from './QuickAdd'
 
@@ -12,9 +14,16 @@ export function TaskListFooter({ sprintId, list, onAdded }: Props): ReactNode {
   const { mode, all, shown, selectedIds, select } = list
   const leave = (): void => list.setMode('edit')
   const allSelected = shown.length > 0 && shown.every(({ id }) => selectedIds.has(id))
+
+  function revealTask(task: Task): void {
+    const isFilteredOut = filterTasks([task], list.filter).length === 0
+    if (isFilteredOut) list.narrow(NO_FILTER)
+    onAdded()
+  }
+
   return (
     <PageFooter>
-      {mode === 'edit' && <QuickAdd sprintId={sprintId} onAdded={onAdded} />}
+      {mode === 'edit' && <QuickAdd sprintId={sprintId} onAdded={revealTask} />}
       {mode === 'reorder' && <Button label="Done" small grow onPress={leave} />}
       {mode === 'select' && (
         <>
