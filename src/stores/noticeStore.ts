@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export type Notice = { message: string; action?: { label: string; run: () => void } }
+export type Notice = {
+  message: string
+  action?: { label: string; run: () => void }
+  isDeletion?: boolean
+}
 
 export type Warning = { message: string; sprintId: string; memberIds: readonly string[] }
 

@@ -172,3 +172,14 @@ describe('the over-capacity toast', () => {
     })
   })
 })
+
+it('undoes consecutive deletions one by one', async () => {
+  const { commit, stores, tables } = await launch({ edits: base })
+  commit([deletion('members', 'asha')], { undoable: 'Asha deleted' })
+  commit([deletion('members', 'ben')], { undoable: 'Ben deleted' })
+  for (const memberId of ['ben', 'asha']) {
+    expect(findLive(tables(), 'members', memberId)).toBeNull()
+    stores.notices.getState().notice.action.run()
+    expect(findLive(tables(), 'members', memberId)).not.toBeNull()
+  }
+})

@@ -101,6 +101,17 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
     revert(remainingEdits, original)
   }
 
+  /** After consecutive deletions, each Undo shows the toast of the deletion before it again. */
+  function offerUndo(message: string, edits: readonly Edit[], undo: () => void): void {
+    const isDeletion = edits.every(({ fields }) => fields.deleted)
+    const previousNotice = notices.getState().notice
+    function runUndo(): void {
+      if (isDeletion && previousNotice?.isDeletion) notify(previousNotice)
+      undo()
+    }
+    notify({ message, isDeletion, action: { label: 'Undo', run: runUndo } })
+  }
+
   const commit: PlannerState['commit'] = (edits, { intent, undoable, quiet } = {}) => {
     const staged = stage(edits, intent)
     if (!staged.ok) {
@@ -118,7 +129,7 @@ export function createPlannerStore(parts: Parts): StoreApi<PlannerState> {
       else if (!isOwnerSignedIn()) revertSignedOutRestore(staged, before)
       else notify({ message: 'This restore cannot be undone now that it has joined your account.' })
     }
-    if (undoable) notify({ message: undoable, action: { label: 'Undo', run: undo } })
+    if (undoable) offerUndo(undoable, edits, undo)
     return { ok: true, undo }
   }
 
