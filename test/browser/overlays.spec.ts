@@ -32,3 +32,23 @@ test('the over-capacity toast has no action for an ended sprint', async ({ app }
   await exceedCapacity(app, { startDate: '2027-02-01', endDate: '2027-02-12' })
   await expect(app.toast()).toHaveText('Asha is at 120% — over by 2 pts')
 })
+
+test('browser Back asks before discarding the input of a sheet', async ({ app, page }) => {
+  await app.open({ path: '/teams', edits: [aTeam()] })
+  await app.tap(/^Checkout/)
+  await app.tap('Paste a list')
+  await page.getByRole('dialog').getByRole('textbox').fill('Asha')
+  await page.goBack()
+  await app.tap('Keep editing')
+  await expect(page.getByRole('dialog').getByRole('textbox')).toHaveValue('Asha')
+})
+
+test('an earlier toast is hidden while a sheet is open', async ({ app }) => {
+  await app.open({ path: '/sprints/sprint', edits: [aTeam(), aSprint()] })
+  await app.tap('Archive')
+  await app.tap('Change dates')
+  await expect(app.button('Confirm')).toBeVisible()
+  expect(await app.button('Undo').count()).toBe(0)
+  await app.tap('Cancel')
+  await expect(app.button('Undo')).toBeVisible()
+})

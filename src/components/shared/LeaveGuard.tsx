@@ -6,7 +6,7 @@ import { DiscardDialog } from './Dialog'
 type Props = {
   dirty: boolean
   /** Set just before the screen leaves by its own choice, such as after Save. */
-  finished: RefObject<boolean>
+  finished?: RefObject<boolean>
 }
 
 /** Asks before Back, a swipe or a link throws away a screen's unsaved input. */
@@ -14,7 +14,7 @@ export function LeaveGuard({ dirty, finished }: Props): ReactNode {
   const navigation = useAppNavigation()
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
   usePreventRemove(dirty, ({ data }) => {
-    if (finished.current) navigation.dispatch(data.action)
+    if (finished?.current) navigation.dispatch(data.action)
     else setLeaving(data.action)
   })
   if (!leaving) return null

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { useLayout } from '@/hooks/useLayout'
 import { Dialog, DiscardDialog } from './Dialog'
 import { Drawer } from './Drawer'
+import { LeaveGuard } from './LeaveGuard'
 import type { PanelProps } from './Panel'
 
 type Props = PanelProps & {
@@ -19,6 +20,7 @@ export function Sheet({ dirty, onClose, children, ...rest }: Props): ReactNode {
     children: (
       <>
         {children}
+        {dirty && <LeaveGuard dirty />}
         {asking && <DiscardDialog onConfirm={onClose} onCancel={() => setAsking(false)} />}
       </>
     ),

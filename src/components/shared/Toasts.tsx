@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react'
+import { useEffect, useId, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
@@ -65,6 +65,8 @@ export function Toasts(): ReactNode {
   const isKeyboardShown = useKeyboardShown()
   const id = useId()
   const { notice, warning, hosts, notify, warn, host } = useStore(useStores().notices)
+  // A toast from before an overlay opened would cover its controls with an unrelated Undo.
+  const [earlierToasts] = useState([notice, warning])
 
   useEffect(() => host(id), [host, id])
   if (hosts.at(-1) !== id) return null
@@ -74,8 +76,12 @@ export function Toasts(): ReactNode {
     : { bottom: insets.bottom + DOCK_CLEARANCE - SPACE.sm }
   return (
     <View role="status" style={[styles.container, position]}>
-      {warning && <WarningToast {...warning} dismiss={() => warn(null)} />}
-      {notice && <Toast {...notice} dismiss={() => notify(null)} />}
+      {warning && !earlierToasts.includes(warning) && (
+        <WarningToast {...warning} dismiss={() => warn(null)} />
+      )}
+      {notice && !earlierToasts.includes(notice) && (
+        <Toast {...notice} dismiss={() => notify(null)} />
+      )}
     </View>
   )
 }
