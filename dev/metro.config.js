@@ -1,8 +1,7 @@
 const path = require('node:path')
-const { getDefaultConfig } = require('expo/metro-config')
+const { createMetroConfig } = require('../metro.base')
 
-const here = path.dirname(module.filename)
-const config = getDefaultConfig(here)
-config.watchFolders = [path.dirname(here)]
+const config = createMetroConfig(module.path)
+config.watchFolders = [path.dirname(module.path)]
 
 module.exports = config

@@ -6,6 +6,8 @@ const RETRY_INTERVAL_MS = 30
 const PAUSE_INTERVAL_COUNT = 8
 /** Until this many, a slow render that changes the content height resumes them. */
 const TIMEOUT_INTERVAL_COUNT = 60
+/** Reaching the end renders every row on the way, so `scrollToEnd` ignores a longer list. */
+const MAX_SCROLLED_ROW_COUNT = 100
 
 export type ListScroll<T> = {
   /** To spread on the `PageList`. */
@@ -23,6 +25,7 @@ function createListScroll<T>(): ListScroll<T> {
   let timer: ReturnType<typeof setInterval> | undefined
 
   const cancelScroll = (): void => clearInterval(timer)
+  const countRows = (): number => list?.props.data?.length ?? 0
   const scrollToOffset = (offset: number): void => list?.scrollToOffset({ offset, animated: false })
 
   function retryUntilIdle(scroll: () => void): void {
@@ -50,13 +53,14 @@ function createListScroll<T>(): ListScroll<T> {
       onPointerDown: cancelScroll,
       onWheel: cancelScroll,
     },
-    scrollToEnd: () => retryUntilIdle(() => scrollToOffset(contentHeight)),
+    scrollToEnd() {
+      if (countRows() <= MAX_SCROLLED_ROW_COUNT) retryUntilIdle(() => scrollToOffset(contentHeight))
+    },
     scrollToIndex: (index, measureOffset) =>
       retryUntilIdle(() => {
         const offset = measureOffset?.() ?? null
-        const rowCount = list?.props.data?.length ?? 0
         if (offset !== null) scrollToOffset(offset)
-        else if (index < rowCount) list?.scrollToIndex({ index, animated: false })
+        else if (index < countRows()) list?.scrollToIndex({ index, animated: false })
       }),
     cancelScroll,
   }

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
-import Svg, { Line, Rect } from 'react-native-svg'
+import Svg, { Line, Rect, type RectProps } from 'react-native-svg'
 import { STRETCHED_PERCENT } from '@/constants/limits'
 import type { Colour } from '@/constants/palette'
 import { usePalette } from '@/hooks/usePalette'
@@ -13,11 +13,23 @@ const LOAD_LINE = 0.8
 const TICK = `${LOAD_LINE * 100}%`
 const THICKNESS = 8
 
+function getTrackShape(barHeight: number): RectProps {
+  return { y: (barHeight - THICKNESS) / 2, height: THICKNESS, rx: THICKNESS / 2 }
+}
+
+// These two are memoised, so that a keystroke re-renders only the fill.
+const Track = memo(function Track({ height }: { height: number }): ReactNode {
+  return <Rect {...getTrackShape(height)} width="100%" fill={usePalette().border} />
+})
+
+const Tick = memo(function Tick({ height }: { height: number }): ReactNode {
+  return <Line x1={TICK} x2={TICK} y2={height} stroke={usePalette().text} strokeWidth={2} />
+})
+
 function Bar(props: Props & { colour: Colour; loadLine?: boolean }): ReactNode {
   const { label, percent, colour, loadLine } = props
   const palette = usePalette()
   const height = loadLine ? THICKNESS * 2 : THICKNESS
-  const track = { y: (height - THICKNESS) / 2, height: THICKNESS, rx: THICKNESS / 2 }
   const filled = Math.min(percent * (loadLine ? LOAD_LINE : 1), 100)
   return (
     <View
@@ -30,9 +42,9 @@ function Bar(props: Props & { colour: Colour; loadLine?: boolean }): ReactNode {
       aria-valuetext={percentText(percent)}
     >
       <Svg width="100%" height={height}>
-        <Rect {...track} width="100%" fill={palette.border} />
-        <Rect {...track} width={`${filled}%`} fill={palette[colour]} />
-        {loadLine && <Line x1={TICK} x2={TICK} y2={height} stroke={palette.text} strokeWidth={2} />}
+        <Track height={height} />
+        <Rect {...getTrackShape(height)} width={`${filled}%`} fill={palette[colour]} />
+        {loadLine && <Tick height={height} />}
       </Svg>
     </View>
   )

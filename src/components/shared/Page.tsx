@@ -8,6 +8,7 @@ import { useKeyboardScroll } from '@/hooks/useKeyboardScroll'
 import { themedStyles } from '@/hooks/usePalette'
 import { AppText } from './AppText'
 import { IconButton } from './Button'
+import { LIST_CONTENT_STYLE } from './platformProps'
 import { Row } from './Stack'
 
 type Props = {
@@ -92,7 +93,7 @@ export function PageList<T>(props: FlatListProps<T> & { ref?: Ref<FlatList<T>> }
       windowSize={5}
       // Android drops the focus of a field whose row it clips.
       removeClippedSubviews={false}
-      contentContainerStyle={[styles.column, styles.content]}
+      contentContainerStyle={[styles.column, styles.content, LIST_CONTENT_STYLE]}
       {...props}
     />
   )

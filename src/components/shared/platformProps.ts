@@ -10,3 +10,6 @@ export function selectOnFocusProps(onFocus: TextInputProps['onFocus']): TextInpu
 
 /** Enter submits a field and leaves the keyboard up. */
 export const KEEP_FOCUS_PROPS: TextInputProps = { submitBehavior: 'submit' }
+
+/** The platform's additions to the content container of a list. */
+export const LIST_CONTENT_STYLE: object = {}

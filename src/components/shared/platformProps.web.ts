@@ -23,3 +23,6 @@ export function selectOnFocusProps(onFocus: TextInputProps['onFocus']): TextInpu
 
 /** react-native-web has no `submitBehavior`. */
 export const KEEP_FOCUS_PROPS = { blurOnSubmit: false }
+
+/** In a flex container, a browser lays out every row again on each keystroke in one of them. */
+export const LIST_CONTENT_STYLE: object = { display: 'block' }
