@@ -52,12 +52,6 @@ test('a backup with one invalid record restores nothing', async ({ app }) => {
 })
 
 test.describe('while signed in', () => {
-  // On a busy machine, the Firestore SDK logs a slow first connection and probes for connectivity.
-  test.use({
-    permissions: ['local-network-access'],
-    expectedErrors: /Could not reach Cloud Firestore|cleardot/,
-  })
-
   test('a restore reaches a second device', async ({ app, secondApp }) => {
     await chooseBackup(app, FORMAT_1_BACKUP)
     await app.tap('Restore')
