@@ -2,7 +2,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { SPACE } from '@/constants/layout'
+import { usePlanner } from '@/hooks/usePlanner'
 import type { LoadShift } from '@/types/plan'
+import { formatSprintName } from '@/utils/sprintName'
 import { counted, percentText } from '@/utils/words'
 import { AppText } from './AppText'
 import { Banner } from './Banner'
@@ -38,6 +40,7 @@ function ShiftRow({ shift, name }: { shift: LoadShift; name: string }): ReactNod
 
 /** "What this does": each person's utilization before and after an edit that is not saved yet. */
 export function ShiftList({ shifts }: { shifts: readonly LoadShift[] }): ReactNode {
+  const { tables } = usePlanner()
   const changed = shifts.filter(({ before, after }) => (before?.percent ?? 0) !== after.percent)
   if (changed.length === 0) return null
   const severalSprints = new Set(changed.map(({ sprint }) => sprint.id)).size > 1
@@ -56,7 +59,9 @@ export function ShiftList({ shifts }: { shifts: readonly LoadShift[] }): ReactNo
         pageSize={PAGE}
         draw={(shift) => {
           const { member } = shift.after
-          const name = severalSprints ? `${member.name} · ${shift.sprint.name}` : member.name
+          const name = severalSprints
+            ? `${member.name} · ${formatSprintName(tables(), shift.sprint)}`
+            : member.name
           return <ShiftRow key={shift.sprint.id + member.id} shift={shift} name={name} />
         }}
       />
