@@ -6,13 +6,11 @@ import { calculateCapacity } from './capacity'
 
 const day = (offset) => new Date(Date.UTC(2027, 2, 1 + offset)).toISOString().slice(0, 10)
 const offset = fc.integer({ min: -5, max: 45 })
-const leave = fc
-  .tuple(offset, fc.nat(9), fc.boolean())
-  .map(([start, length, halfDay]) => ({
-    startDate: day(start),
-    endDate: day(start + length),
-    halfDay,
-  }))
+const leave = fc.tuple(offset, fc.nat(9), fc.boolean()).map(([start, length, halfDay]) => ({
+  startDate: day(start),
+  endDate: day(start + length),
+  halfDay,
+}))
 
 /** Six weeks from Monday 1 March, which hold the clock changes of both hemispheres. */
 const input = fc.record({
