@@ -91,7 +91,7 @@ const hermesRules = {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '{,dev/}{ios,android}/', 'test-results/', 'scratch/']),
+  globalIgnores(['**/dist/', '**/.expo/', '{,dev/}{ios,android}/', 'test-results/']),
   expo,
   {
     rules: {

@@ -11,7 +11,7 @@ import {
 } from '@test/builders'
 import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
-import { linkEdits, unlinkEdits } from './edits/personEdits'
+import { buildLinkEdits, unlinkEdits } from './edits/personEdits'
 import { edit } from './edits/recordEdits'
 import { headcountOf } from './overview'
 import { memberOf } from './plans'
@@ -76,8 +76,8 @@ describe('linking two members', () => {
     someTimeOff('twin', '2027-03-03', '2027-03-03', { halfDay: true }),
     someTimeOff('twin', '2027-03-04'),
   ])
-  const place = { teamId: 'ops', memberId: 'twin', sharePercent: 40 }
-  const linked = committed(apart, linkEdits(apart, memberOf(apart, 'asha'), place, randomUUID))
+  const membership = { teamId: 'ops', memberId: 'twin', sharePercent: 40 }
+  const linked = committed(apart, buildLinkEdits(apart, memberOf(apart, 'asha'), membership))
   const days = (tables) =>
     ['sprint', 'ops-1'].map((id) => summaryIn(tables, FREE, id).workload.capacity)
 

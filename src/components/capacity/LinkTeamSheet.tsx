@@ -9,7 +9,7 @@ import { useTables } from '@/hooks/useTables'
 import { percentSchema } from '@/types/fields'
 import type { Member, Team } from '@/types/records'
 import { addAmounts, sumAmounts } from '@/utils/amounts'
-import { linkEdits } from '@/utils/edits/personEdits'
+import { buildLinkEdits } from '@/utils/edits/personEdits'
 import { edit } from '@/utils/edits/recordEdits'
 import { rosterOf } from '@/utils/plans'
 import { placesOf } from '@/utils/sharedPeople'
@@ -44,12 +44,11 @@ export function LinkTeamSheet({ member, team, otherTeams, onClose }: Props): Rea
   const total = addAmounts(elsewhere, shares.here, shares.there)
   const edits = [
     edit('members', member.id, { sharePercent: shares.here }),
-    ...linkEdits(
-      tables,
-      member,
-      { teamId: other.id, memberId: twin?.id ?? memberId, sharePercent: shares.there },
-      newId,
-    ),
+    ...buildLinkEdits(tables, member, {
+      teamId: other.id,
+      memberId: twin?.id ?? memberId,
+      sharePercent: shares.there,
+    }),
   ]
 
   return (

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
-import Svg, { Line, Rect, type RectProps } from 'react-native-svg'
+import Svg, { Line, Rect } from 'react-native-svg'
 import { STRETCHED_PERCENT } from '@/constants/limits'
 import type { Colour } from '@/constants/palette'
 import { usePalette } from '@/hooks/usePalette'
@@ -13,7 +13,7 @@ const LOAD_LINE = 0.8
 const TICK = `${LOAD_LINE * 100}%`
 const THICKNESS = 8
 
-function getTrackShape(barHeight: number): RectProps {
+function getTrackShape(barHeight: number): { y: number; height: number; rx: number } {
   return { y: (barHeight - THICKNESS) / 2, height: THICKNESS, rx: THICKNESS / 2 }
 }
 

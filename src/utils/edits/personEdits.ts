@@ -19,7 +19,7 @@ function includes(outer: TimeOff, inner: TimeOff): boolean {
   )
 }
 
-type Place = {
+type Membership = {
   teamId: string
   sharePercent: number
   /** The member of that team who is the same person. An unknown id adds one. */
@@ -27,13 +27,8 @@ type Place = {
 }
 
 /** Puts a person on another team. Time off that was entered there becomes theirs on both. */
-export function linkEdits(
-  tables: Tables,
-  member: Member,
-  place: Place,
-  newId: () => string,
-): Edit[] {
-  const { teamId, sharePercent, memberId } = place
+export function buildLinkEdits(tables: Tables, member: Member, membership: Membership): Edit[] {
+  const { teamId, sharePercent, memberId } = membership
   const twin = memberOf(tables, memberId)
   const personId = personIdOf(member)
   if (!twin) {
