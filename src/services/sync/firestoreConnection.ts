@@ -6,6 +6,7 @@ import {
   getDocsFromServer,
   limit,
   onSnapshot,
+  orderBy,
   query,
   runTransaction,
   serverTimestamp,
@@ -17,16 +18,15 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type QueryDocumentSnapshot,
-  type QuerySnapshot,
 } from 'firebase/firestore'
 import { NEW_ACCOUNT, type Account, type Connection, type RemoteDocument } from '@/types/backend'
 import type { Unsubscribe } from '@/types/device'
 import { COLLECTIONS } from '@/types/records'
 import { isStub } from '@/utils/tables'
 import { getErrorCode, withTimeout } from './errors'
+import { listenInPages, WITH_METADATA } from './pagedListener'
 
 const DELETE_BATCH_SIZE = 200
-const WITH_METADATA = { includeMetadataChanges: true }
 
 function toAccount(snapshot: DocumentSnapshot): Account {
   return { ...NEW_ACCOUNT, ...snapshot.data() }
@@ -68,17 +68,16 @@ export function openFirestoreConnection(
 
     watchCollection(name, cursor, onDocuments, onError) {
       const afterCursor = where('syncedAt', '>', Timestamp.fromMillis(cursor))
-      const changesQuery = query(collection(accountReference, name), afterCursor)
-      const received: RemoteDocument[] = []
-      function handleSnapshot(snapshot: QuerySnapshot): void {
-        for (const change of snapshot.docChanges(WITH_METADATA)) {
-          if (change.type === 'removed' || change.doc.metadata.hasPendingWrites) continue
-          received.push(toRemoteDocument(change.doc))
-        }
-        // A snapshot from the cache can be incomplete, so it must not advance a cursor.
-        if (!snapshot.metadata.fromCache) onDocuments(received.splice(0))
-      }
-      const unsubscribe = onSnapshot(changesQuery, WITH_METADATA, handleSnapshot, onError)
+      const changesQuery = query(
+        collection(accountReference, name),
+        afterCursor,
+        orderBy('syncedAt'),
+      )
+      const unsubscribe = listenInPages(
+        changesQuery,
+        (documents) => onDocuments(documents.map(toRemoteDocument)),
+        onError,
+      )
       subscriptions.push(unsubscribe)
       return unsubscribe
     },
