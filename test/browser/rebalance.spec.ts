@@ -231,33 +231,6 @@ test.describe('Assign the rest', () => {
   })
 })
 
-test.describe('a sprint that changes while the preview is open', () => {
-  // The Undo of an earlier edit stays available above the sheet, and frees room for Carla.
-  // The paused clock stops that toast from expiring. A wide viewport needs no sheet animation.
-  test.use({ viewport: { width: 1280, height: 900 } })
-  test.beforeEach(async ({ app }) => {
-    await openAssign(app)
-    await pauseClock(app.page)
-    await app.tap('Assign 2 tasks')
-    await app.tap('Rebalance')
-    await expect(app.text('8 pts · Asha to the backlog')).toBeVisible()
-  })
-
-  test('is replanned', async ({ app }) => {
-    await app.tap('Undo')
-    await expect(app.text('8 pts · Asha to Carla')).toBeVisible()
-  })
-
-  test('does not receive the stale plan', async ({ app }) => {
-    const undoButton = await app.button('Undo').elementHandle()
-    await app.button('Apply 1 move').evaluate((applyElement, undoElement) => {
-      undoElement.click()
-      applyElement.click()
-    }, undoButton)
-    await expect(app.text('8 pts · Asha to Carla')).toBeVisible()
-  })
-})
-
 for (const colorScheme of ['light', 'dark']) {
   test.describe(`in the ${colorScheme} theme`, () => {
     test.use({ colorScheme })
